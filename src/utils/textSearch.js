@@ -1,0 +1,45 @@
+const PUNCTUATION = /[\s!-/:-@[-`{-~‐-‧°®™·]+/g;
+const SPELLED_OUT = { ä: "ae", ö: "oe", ü: "ue" };
+
+const fold = (text) =>
+  text
+    .toLowerCase()
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f'’]/g, "")
+    .replace(/ß/g, "ss");
+
+const wordsOf = (text) => fold(text).split(PUNCTUATION).filter(Boolean);
+
+/** Every way that people type the words of `texts`: "US-05" as "us05" too, "Kölsch" as "koelsch". */
+export function searchableText(texts) {
+  const text = texts.join(" ").toLowerCase();
+  const spelledOut = text.replace(/[äöü]/g, (letter) => SPELLED_OUT[letter]);
+  const joined = text.replace(/[-./]/g, "");
+  const split = text.replace(/([a-z])(\d)/g, "$1 $2");
+  return ` ${wordsOf([...new Set([text, spelledOut, joined, split])].join(" ")).join(" ")} `;
+}
+
+/** Lower is better: an earlier tier wins, then a whole word over the start of one. */
+function wordRank(tiers, word) {
+  const start = ` ${word.length > 3 ? word.replace(/s$/, "") : word}`;
+  const tier = tiers.findIndex((text) => text.includes(start));
+  if (tier < 0) return Infinity;
+  return tier * 2 + (tiers[tier].includes(` ${word} `) ? 0 : 1);
+}
+
+/**
+ * The items in which every word of the query starts a word, best match first.
+ * `tiersOf` gives an item's `searchableText`s, the most telling first.
+ */
+export function rankedMatches(items, query, tiersOf) {
+  const words = [...new Set(wordsOf(query))];
+  if (words.length === 0) return items;
+  const matches = [];
+  for (const item of items) {
+    const tiers = tiersOf(item);
+    let rank = 0;
+    for (let i = 0; i < words.length && rank < Infinity; i++) rank += wordRank(tiers, words[i]);
+    if (rank < Infinity) matches.push({ item, rank });
+  }
+  return matches.sort((a, b) => a.rank - b.rank).map(({ item }) => item);
+}
