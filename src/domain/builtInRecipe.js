@@ -1,7 +1,7 @@
 import { pick } from "../utils/objects.js";
 import { lineOf } from "./lines.js";
+import { PLAN_KEYS } from "./recipe.js";
 
-const PLAN_KEYS = ["name", "method", "styleId", "batchL", "boilL", "boilMin", "efficiencyPct"];
 const GUIDE_KEYS = [
   "summary",
   "tips",
@@ -18,6 +18,7 @@ export function expandBuiltIn(row, ingredientOf) {
   return {
     ...pick(row, PLAN_KEYS),
     id: row.id,
+    sourceBuiltInId: row.id,
     lines: row.lines.map((line) => lineOf(ingredientOf(line.ingredientId), line)),
     mashSteps: row.mashSteps,
     guide: {

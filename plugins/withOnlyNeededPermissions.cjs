@@ -1,0 +1,58 @@
+// List this plugin first: mods run in reverse order, and it undoes some of the others' work.
+const { mkdir, writeFile } = require("node:fs/promises");
+const path = require("node:path");
+const { withAndroidManifest, withDangerousMod, withEntitlementsPlist } = require("expo/config-plugins");
+
+const PERMISSIONS = [
+  // Without these, Android 12 and later may deliver an alert up to an hour late.
+  { "android:name": "android.permission.USE_EXACT_ALARM" },
+  { "android:name": "android.permission.SCHEDULE_EXACT_ALARM", "android:maxSdkVersion": "32" },
+  // expo-image-picker's camera asks for this up to Android 9.
+  {
+    "android:name": "android.permission.WRITE_EXTERNAL_STORAGE",
+    "android:maxSdkVersion": "28",
+    "tools:replace": "android:maxSdkVersion",
+  },
+  { "android:name": "android.permission.READ_EXTERNAL_STORAGE", "tools:node": "remove" },
+];
+
+// Development builds need these to reach Metro, so only the release manifest removes them.
+const REMOVED_IN_RELEASE = [
+  "android.permission.INTERNET",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "com.google.android.c2dm.permission.RECEIVE",
+];
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+${REMOVED_IN_RELEASE.map((name) => `  <uses-permission android:name="${name}" tools:node="remove"/>`).join("\n")}
+</manifest>
+`;
+
+function declarePermissions(config) {
+  const { manifest } = config.modResults;
+  const isOurs = ({ $ }) => PERMISSIONS.some((ours) => ours["android:name"] === $["android:name"]);
+  manifest["uses-permission"] = [
+    ...manifest["uses-permission"].filter((permission) => !isOurs(permission)),
+    ...PERMISSIONS.map(($) => ({ $ })),
+  ];
+  return config;
+}
+
+async function writeReleaseManifest(config) {
+  const folder = path.join(config.modRequest.platformProjectRoot, "app/src/release");
+  await mkdir(folder, { recursive: true });
+  await writeFile(path.join(folder, "AndroidManifest.xml"), RELEASE_MANIFEST);
+  return config;
+}
+
+/** expo-notifications adds the push entitlement, but all of our notifications are local. */
+function removePushEntitlement(config) {
+  delete config.modResults["aps-environment"];
+  return config;
+}
+
+module.exports = (config) => {
+  config = withAndroidManifest(config, declarePermissions);
+  config = withDangerousMod(config, ["android", writeReleaseManifest]);
+  return withEntitlementsPlist(config, removePushEntitlement);
+};

@@ -1,0 +1,44 @@
+import { StyleSheet, Text } from "react-native";
+import { FAB } from "react-native-paper";
+import { colors, gutter, layout, radius, tones, type } from "../theme";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+const MODES = {
+  contained: { color: colors.page, backgroundColor: colors.primary, borderColor: colors.primary },
+  outlined: { color: colors.primary, borderColor: colors.border },
+  text: { color: colors.primary, borderColor: "transparent" },
+  danger: { color: tones.error.text, borderColor: colors.border },
+};
+
+/** Unlike Paper's button, it is 44 points high and wraps a long label. */
+export function ActionButton({ label, icon, mode = "contained", style, ...props }) {
+  const { color, ...frame } = MODES[mode];
+  return (
+    <Touchable style={[layout.row, styles.button, frame, style]} {...props}>
+      {icon ? <Icon name={icon} size={20} color={color} /> : null}
+      <Text style={[type.label, styles.label, { color }]}>{label}</Text>
+    </Touchable>
+  );
+}
+
+export function IconAction({ icon, label, color, size, ...props }) {
+  return (
+    <Touchable aria-label={label} style={styles.icon} {...props}>
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+const plusIcon = ({ size, color }) => <Icon name="add" size={size} color={color} />;
+
+export function AddButton({ label, onPress }) {
+  return <FAB icon={plusIcon} accessibilityLabel={label} onPress={onPress} style={styles.add} />;
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 12, paddingVertical: 6, borderWidth: 1, borderRadius: radius.button },
+  label: { flexShrink: 1, textAlign: "center" },
+  icon: { alignItems: "center" },
+  add: { position: "absolute", right: gutter.header, bottom: gutter.header },
+});

@@ -1,0 +1,22 @@
+import { Component } from "react";
+import { Recovery } from "./Recovery";
+
+export class ErrorBoundary extends Component {
+  state = { error: null };
+
+  static getDerivedStateFromError(error) {
+    return { error };
+  }
+
+  render() {
+    const { error } = this.state;
+    if (!error) return this.props.children;
+    return (
+      <Recovery
+        title="Something went wrong"
+        text={`Your saved recipes and timers are safe. (${error.message})`}
+        onRetry={() => this.setState({ error: null })}
+      />
+    );
+  }
+}

@@ -1,0 +1,7 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import { colors } from "../theme";
+
+/** Always decoration: the control around it carries the name. */
+export function Icon({ name, size = 24, color = colors.text }) {
+  return <MaterialIcons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,109 @@
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { guideFacts, mashStepFacts, mashTitle, waterFacts } from "../domain/facts";
+import { describeLines } from "../domain/lineText";
+import { colors, gutter, layout, type } from "../theme";
+import { ActionButton } from "./Buttons";
+import { BeerGlass } from "./BeerGlass";
+import { Bullets, FactList } from "./Facts";
+import { FullWidth, Section } from "./Page";
+import { PillList } from "./Pills";
+
+/** The top of a details page: name, glass, pills and a switch between unit systems. */
+export function RecipeHeading({ name, subtitle, srm, pills, units, onChangeUnits }) {
+  const other = units === "metric" ? { units: "us", label: "US units" } : { units: "metric", label: "metric" };
+  return (
+    <View style={layout.stack}>
+      <Text role="heading" aria-level={2} style={type.title}>
+        {name}
+      </Text>
+      {subtitle ? <Text style={type.hint}>{subtitle}</Text> : null}
+      <View style={layout.row}>
+        <BeerGlass srm={srm} size={110} />
+        <View style={[layout.fill, layout.stack]}>
+          <PillList labels={pills} />
+          <ActionButton
+            mode="outlined"
+            label={`Show in ${other.label}`}
+            onPress={() => onChangeUnits(other.units)}
+            style={styles.toggle}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Rows from `describeLines`, from edge to edge with their amounts at the right. */
+export function LineRows({ rows }) {
+  return (
+    <FullWidth>
+      {rows.map(({ key, name, detail, amount }) => (
+        <View key={key} style={[layout.row, styles.line]}>
+          <View style={layout.fill}>
+            <Text style={type.row}>{name}</Text>
+            {detail ? <Text style={[type.small, styles.detail]}>{detail}</Text> : null}
+          </View>
+          <Text style={[type.label, type.figures]}>{amount}</Text>
+        </View>
+      ))}
+    </FullWidth>
+  );
+}
+
+export function IngredientSections({ recipe, units }) {
+  return describeLines(recipe, units).map(({ title, rows }) => (
+    <Section key={title} title={title}>
+      <LineRows rows={rows} />
+    </Section>
+  ));
+}
+
+export function GuideSections({ recipe, units }) {
+  const { process, tips } = recipe.guide;
+  return (
+    <>
+      <Section title="Fermenting and serving">
+        <FactList facts={guideFacts(recipe, units)} />
+      </Section>
+      {process.length > 0 && (
+        <Section title="Process">
+          <Bullets texts={process} numbered />
+        </Section>
+      )}
+      <Section title="Tips">
+        <Bullets texts={tips} />
+      </Section>
+    </>
+  );
+}
+
+/** All that is needed to shop for a recipe and brew it. */
+export const RecipeSheet = memo(function RecipeSheet({ recipe, units }) {
+  return (
+    <>
+      <IngredientSections recipe={recipe} units={units} />
+      {recipe.mashSteps.length > 0 && (
+        <Section title={mashTitle(recipe)}>
+          <FactList facts={mashStepFacts(recipe, units)} />
+        </Section>
+      )}
+      <Section title="Water and boil">
+        <FactList facts={waterFacts(recipe, units)} />
+      </Section>
+      {recipe.guide ? <GuideSections recipe={recipe} units={units} /> : null}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  toggle: { alignSelf: "flex-start", maxWidth: "100%" },
+  line: {
+    paddingVertical: 8,
+    paddingHorizontal: gutter.form,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.page,
+    backgroundColor: colors.surface,
+  },
+  detail: { marginTop: 2 },
+});

@@ -1,0 +1,30 @@
+import { transaction } from "../data/database";
+import {
+  deleteUnusedIngredient,
+  selectIngredients,
+  writeIngredient,
+} from "../data/ingredientTable";
+import { newId } from "../device/system";
+import { useStore } from "./store";
+
+async function commitIngredients(work) {
+  const ingredients = await transaction(async (db) => {
+    await work(db);
+    return selectIngredients(db);
+  });
+  useStore.setState({ ingredients });
+}
+
+/** Adds or updates a custom ingredient, and gives it back with its id. */
+export async function saveIngredient({ id = newId(), ...figures }) {
+  const ingredient = { id, ...figures };
+  await commitIngredients((db) => writeIngredient(db, ingredient));
+  return ingredient;
+}
+
+export const deleteIngredient = (id) => commitIngredients((db) => deleteUnusedIngredient(db, id));
+
+export const countRecipesUsing = (recipes, ingredientId) =>
+  Object.values(recipes).filter(({ lines }) =>
+    lines.some((line) => line.ingredientId === ingredientId),
+  ).length;

@@ -1,0 +1,27 @@
+// The app's one dialog and one snackbar, which any screen or action can raise.
+import { create } from "zustand";
+
+export const useMessages = create(() => ({ question: null, notice: null }));
+
+/**
+ * Shows a dialog and resolves to the chosen key, or to null if it is dismissed. `actions` are its
+ * buttons, the last being the main one; `options` are rows to choose from. Both map keys to labels.
+ */
+export function ask(question) {
+  useMessages.getState().question?.answer(null);
+  return new Promise((resolve) => {
+    function answer(key) {
+      useMessages.setState({ question: null });
+      resolve(key);
+    }
+    useMessages.setState({ question: { ...question, answer } });
+  });
+}
+
+export const confirm = async ({ action, ...question }) =>
+  (await ask({ ...question, actions: { cancel: "Cancel", confirm: action } })) === "confirm";
+
+export const notify = (notice) => useMessages.setState({ notice });
+
+/** For work that has no place on screen to show its own failure. */
+export const reportFailure = (what) => (error) => notify(`${what} (${error.message})`);

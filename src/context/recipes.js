@@ -1,0 +1,87 @@
+import { selectNotes } from "../data/journalTable";
+import {
+  advanceStatus,
+  deleteRecipeRows,
+  insertRecipe,
+  updatePlan,
+  writeSession,
+  writeTasting,
+} from "../data/recipeTable";
+import { deletePhoto } from "../device/photoFiles";
+import { newId } from "../device/system";
+import { nameWithSuffix, unbrewed } from "../domain/recipe";
+import { replan } from "../domain/timerReplan";
+import { nowIso } from "./clock";
+import { commitRecipe, commitRecipeAndRuns, commitRuns } from "./commit";
+import { dropDrafts } from "./drafts";
+import { reportFailure } from "./messages";
+import { putJournal, useStore } from "./store";
+import { changeRuns } from "./timers";
+
+export const withNewId = (item) => ({ ...item, id: newId() });
+
+/** Stores an independent draft of any recipe (new, built-in or the brewer's) and gives its id. */
+export async function addRecipe(source) {
+  const recipe = withNewId(unbrewed(source));
+  recipe.lines = recipe.lines.map(withNewId);
+  recipe.mashSteps = recipe.mashSteps.map(withNewId);
+  await commitRecipe(recipe.id, (db) => insertRecipe(db, recipe, nowIso()));
+  putJournal(recipe.id, { notes: {}, readings: [] });
+  return recipe.id;
+}
+
+export const duplicateRecipe = (recipe) =>
+  addRecipe({ ...recipe, name: nameWithSuffix(recipe.name, "copy") });
+
+/** Saves an edited plan, and replans the recipe's timers in the same transaction. */
+export const savePlan = (id, plan, sessionChanges) =>
+  commitRecipeAndRuns(id, async (db, runs, now) => {
+    await updatePlan(db, id, plan, nowIso());
+    if (sessionChanges) await writeSession(db, id, sessionChanges);
+    const replanRuns = changeRuns(
+      (run) => run.recipeId === id,
+      (run) => replan(run, plan, now),
+    );
+    await replanRuns(db, runs, now);
+  });
+
+export async function saveScaled(scaled) {
+  await savePlan(scaled.id, scaled, { mashWaterL: scaled.session.mashWaterL });
+  dropDrafts(`${scaled.id}/mashWaterL`);
+}
+
+export const saveSession = (id, changes) =>
+  commitRecipe(id, async (db) => {
+    await writeSession(db, id, changes);
+    const isPreBoilEntry = (changes.preBoilL ?? changes.preBoilSG) != null;
+    if (isPreBoilEntry) await advanceStatus(db, id, "brewing", nowIso());
+  });
+
+export const saveBottling = ({ id, session }, bottling) =>
+  commitRecipe(id, async (db) => {
+    await writeSession(db, id, { ...bottling, bottledAt: session.bottledAt ?? nowIso() });
+    await advanceStatus(db, id, "bottled", nowIso());
+  });
+
+export const saveTasting = (id, tasting) =>
+  commitRecipe(id, async (db) => {
+    await writeTasting(db, id, tasting);
+    await advanceStatus(db, id, "tasted", nowIso());
+  });
+
+const without = (keyed, id) => Object.fromEntries(Object.entries(keyed).filter(([key]) => key !== id));
+
+export async function deleteRecipe(id) {
+  let notes;
+  await commitRuns(async (db) => {
+    notes = await selectNotes(db, id);
+    await deleteRecipeRows(db, id);
+  });
+  useStore.setState(({ recipes, journals }) => ({
+    recipes: without(recipes, id),
+    journals: without(journals, id),
+  }));
+  dropDrafts(id);
+  const photoNames = Object.values(notes).flatMap((note) => note.photoNames);
+  await Promise.all(photoNames.map(deletePhoto)).catch(reportFailure("A photo was left behind."));
+}

@@ -1,0 +1,46 @@
+import { advanceStatus, selectRecipe } from "../data/recipeTable";
+import { deleteRunRow, writeRun } from "../data/runTable";
+import { newId } from "../device/system";
+import { freeCues, RECIPE_CUES } from "../domain/timerPlan";
+import { setWaitBetweenSteps, startRun } from "../domain/timerRun";
+import { nowIso } from "./clock";
+import { commitRecipeAndRuns, commitRuns } from "./commit";
+import { changeSetting, useSettings } from "./settings";
+
+/** Starts a recipe's mash or boil, unless it is already going. */
+export function startRecipeTimer(recipeId, kind) {
+  const waitBetweenSteps = kind === "mash" && useSettings.getState().waitBetweenSteps;
+  async function start(db, runs, now) {
+    if (runs.some((run) => run.recipeId === recipeId && run.kind === kind)) return;
+    const recipe = await selectRecipe(db, recipeId);
+    const plan = { id: newId(), recipeId, kind, label: recipe.name, waitBetweenSteps };
+    await writeRun(db, startRun({ ...plan, cues: RECIPE_CUES[kind](recipe) }, now));
+    await advanceStatus(db, recipeId, "brewing", nowIso());
+  }
+  return commitRecipeAndRuns(recipeId, start, { ask: true });
+}
+
+export function startFreeTimer({ label, minutes }) {
+  const plan = { id: newId(), recipeId: null, kind: "free", label, cues: freeCues(minutes) };
+  return commitRuns((db, runs, now) => writeRun(db, startRun(plan, now)), { ask: true });
+}
+
+/** Applies `change(run, now)` to the runs that `isChosen` picks. */
+export const changeRuns = (isChosen, change) => async (db, runs, now) => {
+  for (const run of runs.filter(isChosen)) await writeRun(db, change(run, now));
+};
+
+/** `change` is one of the engine's: pause, resume, addMinute, skipAhead or markSeen. */
+export const changeTimer = (id, change) => commitRuns(changeRuns((run) => run.id === id, change));
+
+export const stopTimer = (id) => commitRuns((db) => deleteRunRow(db, id));
+
+export async function chooseWaitBetweenSteps(isOn) {
+  await changeSetting("waitBetweenSteps", isOn);
+  await commitRuns(
+    changeRuns(
+      (run) => run.kind === "mash",
+      (run, now) => setWaitBetweenSteps(run, now, isOn),
+    ),
+  );
+}

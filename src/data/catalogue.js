@@ -1,0 +1,50 @@
+// The bundled, read-only data. The larger files load on first use, to keep start-up short.
+import colours from "../../assets/data/colours.json";
+import styles from "../../assets/data/styles.json";
+import { expandBuiltIn } from "../domain/builtInRecipe";
+import { shadeIndex } from "../domain/colour";
+import { recipeStats } from "../domain/recipeStats";
+import { byId, once } from "../utils/objects";
+
+export const beerStyles = styles;
+
+const stylesById = byId(styles);
+
+export const styleOf = (styleId) => stylesById.get(styleId);
+
+export const shadeOf = (srm) => colours[shadeIndex(srm)];
+
+export const builtInIngredients = once(() => require("../../assets/data/ingredients.json"));
+
+/** The library's rows, with the families that people brew most first. */
+export const recipeRows = () => [
+  ...require("../../assets/data/recipes/ipa.json"),
+  ...require("../../assets/data/recipes/paleAle.json"),
+  ...require("../../assets/data/recipes/stout.json"),
+  ...require("../../assets/data/recipes/paleLager.json"),
+  ...require("../../assets/data/recipes/darkLager.json"),
+  ...require("../../assets/data/recipes/amberAle.json"),
+  ...require("../../assets/data/recipes/wheat.json"),
+  ...require("../../assets/data/recipes/belgian.json"),
+  ...require("../../assets/data/recipes/strongAle.json"),
+  ...require("../../assets/data/recipes/sour.json"),
+];
+
+export const builtInRecipes = once(() => {
+  const ingredients = byId(builtInIngredients());
+  const termsOf = ({ ingredientId }) => {
+    const { name, aliases = [] } = ingredients.get(ingredientId);
+    return [name, ...aliases];
+  };
+  return recipeRows().map((row) => {
+    const recipe = expandBuiltIn(row, (id) => ingredients.get(id));
+    return {
+      ...recipe,
+      style: styleOf(row.styleId),
+      stats: recipeStats(recipe),
+      ingredientTerms: row.lines.flatMap(termsOf),
+    };
+  });
+});
+
+export const builtInRecipeOf = (id) => builtInRecipes().find((recipe) => recipe.id === id);

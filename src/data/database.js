@@ -1,0 +1,43 @@
+// One connection and one queue: expo-sqlite's transactions corrupt each other if they overlap, and
+// its exclusive ones open a second connection on which foreign keys are off.
+import { openDatabaseAsync } from "expo-sqlite";
+import { createQueue } from "../utils/queue";
+import { MIGRATIONS } from "./migrations";
+
+const FILE_NAME = "brewing.db";
+
+const enqueue = createQueue();
+let connection;
+
+export class NewerDatabaseError extends Error {}
+
+async function migrate(db) {
+  const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
+  if (version > MIGRATIONS.length) {
+    throw new NewerDatabaseError(`The data is version ${version}.`);
+  }
+  await db.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+  for (let next = version; next < MIGRATIONS.length; next++) {
+    await db.withTransactionAsync(() =>
+      db.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
+    );
+  }
+}
+
+export const openDatabase = () =>
+  enqueue(async () => {
+    connection = await openDatabaseAsync(FILE_NAME);
+    await migrate(connection);
+  });
+
+export const read = (query) => enqueue(() => query(connection));
+
+/** Runs `work(db)` all or nothing, and resolves to its result once it is committed. */
+export const transaction = (work) =>
+  enqueue(async () => {
+    let result;
+    await connection.withTransactionAsync(async () => {
+      result = await work(connection);
+    });
+    return result;
+  });

@@ -1,0 +1,34 @@
+// Small values kept in AsyncStorage, each as plain text under its own key, so that one that is
+// unreadable costs only itself.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { UNIT_SYSTEMS } from "../constants/labels";
+import { FIELDS } from "../domain/fields";
+import { readField } from "../domain/readField";
+
+export const DEFAULT_SETTINGS = { units: "metric", defaultEffPct: 75, waitBetweenSteps: false };
+
+const PARSERS = {
+  units: (text) => Object.keys(UNIT_SYSTEMS).find((units) => units === text),
+  defaultEffPct: (text) => readField(FIELDS.defaultEffPct, text, { units: "metric" }).value,
+  waitBetweenSteps: (text) => text === "true",
+};
+
+const PHOTO_TARGET_KEY = "photoTarget";
+
+export async function readSettings() {
+  const stored = await AsyncStorage.multiGet(Object.keys(DEFAULT_SETTINGS));
+  return Object.fromEntries(
+    stored.map(([key, text]) => [key, PARSERS[key](text) ?? DEFAULT_SETTINGS[key]]),
+  );
+}
+
+export const writeSetting = (key, value) => AsyncStorage.setItem(key, String(value));
+
+/** Where the photo being picked belongs, in case Android kills the app meanwhile. */
+export const writePhotoTarget = (recipeId, phase) =>
+  AsyncStorage.setItem(PHOTO_TARGET_KEY, `${recipeId}/${phase}`);
+
+export async function readPhotoTarget() {
+  const [recipeId, phase] = (await AsyncStorage.getItem(PHOTO_TARGET_KEY))?.split("/") ?? [];
+  return { recipeId, phase };
+}

@@ -1,0 +1,86 @@
+// A recipe is read whole: its row with `lines`, `mashSteps`, `session` and `tasting`.
+import { INGREDIENT_FIGURES } from "../domain/lines";
+import { laterStatus, PLAN_KEYS } from "../domain/recipe";
+import { pick } from "../utils/objects";
+import { deleteRow, upsertRow, upsertRows } from "./rows";
+
+const LINE_KEYS = ["ingredientId", "name", "type", "amount", "use", "timeMin", "startDay"];
+
+const LISTS = {
+  lines: { table: "recipeIngredients", columns: ["id", ...LINE_KEYS, ...INGREDIENT_FIGURES] },
+  mashSteps: { table: "mashSteps", columns: ["id", "tempC", "minutes"] },
+};
+
+const SINGLES = { session: "brewSessions", tasting: "tastings" };
+
+/** Every recipe, or only `id`'s, in five queries however many there are. */
+async function selectRecipes(db, id) {
+  const select = (what, key, order = "") =>
+    db.getAllAsync(`SELECT ${what} ${id ? `WHERE ${key} = ?` : ""} ${order}`, id ? [id] : []);
+
+  const recipes = {};
+  for (const row of await select("* FROM recipes", "id")) {
+    const guide = JSON.parse(row.guide);
+    recipes[row.id] = { ...row, guide, lines: [], mashSteps: [], session: {}, tasting: null };
+  }
+  for (const [list, { table, columns }] of Object.entries(LISTS)) {
+    const what = `recipeId, ${columns.join(", ")} FROM ${table}`;
+    for (const { recipeId, ...item } of await select(what, "recipeId", "ORDER BY recipeId, position")) {
+      recipes[recipeId][list].push(item);
+    }
+  }
+  for (const [key, table] of Object.entries(SINGLES)) {
+    for (const { recipeId, ...row } of await select(`* FROM ${table}`, "recipeId")) {
+      recipes[recipeId][key] = row;
+    }
+  }
+  return recipes;
+}
+
+export const selectAllRecipes = (db) => selectRecipes(db, null);
+
+export const selectRecipe = async (db, id) => (await selectRecipes(db, id))[id];
+
+async function writeLists(db, recipeId, recipe) {
+  for (const [list, { table, columns }] of Object.entries(LISTS)) {
+    const rows = recipe[list].map((item, position) => ({ ...item, recipeId, position }));
+    await db.runAsync(`DELETE FROM ${table} WHERE recipeId = ?`, [recipeId]);
+    await upsertRows(db, table, [...columns, "recipeId", "position"], rows);
+  }
+}
+
+export const writeSession = (db, recipeId, changes) =>
+  upsertRow(db, SINGLES.session, { recipeId, ...changes });
+
+export const writeTasting = (db, recipeId, tasting) =>
+  upsertRow(db, SINGLES.tasting, { recipeId, ...tasting });
+
+export async function insertRecipe(db, recipe, now) {
+  await upsertRow(db, "recipes", {
+    ...pick(recipe, ["id", ...PLAN_KEYS, "sourceBuiltInId"]),
+    guide: recipe.guide ? JSON.stringify(recipe.guide) : null,
+    status: "draft",
+    createdAt: now,
+    updatedAt: now,
+  });
+  await writeLists(db, recipe.id, recipe);
+  await writeSession(db, recipe.id, recipe.session);
+}
+
+export async function updatePlan(db, id, plan, now) {
+  await db.runAsync(
+    `UPDATE recipes SET ${PLAN_KEYS.map((key) => `${key} = ?`).join(", ")}, updatedAt = ? WHERE id = ?`,
+    [...PLAN_KEYS.map((key) => plan[key]), now, id],
+  );
+  await writeLists(db, id, plan);
+}
+
+export async function advanceStatus(db, id, reached, now) {
+  const { status } = await db.getFirstAsync("SELECT status FROM recipes WHERE id = ?", [id]);
+  await db.runAsync(
+    "UPDATE recipes SET status = ?, brewedAt = coalesce(brewedAt, ?), updatedAt = ? WHERE id = ?",
+    [laterStatus(status, reached), now, now, id],
+  );
+}
+
+export const deleteRecipeRows = (db, id) => deleteRow(db, "recipes", id);

@@ -1,0 +1,24 @@
+import { toFahrenheit } from "./units.js";
+
+export const DEFAULT_CO2_VOL = 2.4;
+
+/** Ordinary beer bottles may burst above this. */
+export const SAFE_CO2_VOL = 3;
+
+/** The fitted curve turns upward here, which real beer does not. */
+const WARMEST_FITTED_C = 35;
+
+const GRAMS_PER_LITRE_PER_VOL = { dextrose: 4.0, sucrose: 3.8 };
+
+/** Volumes of CO₂ still dissolved in beer that has been as warm as `tempC`. */
+export function residualCo2(tempC) {
+  const t = toFahrenheit(Math.min(tempC, WARMEST_FITTED_C));
+  return 3.0378 - 0.050062 * t + 0.00026555 * t ** 2;
+}
+
+export const primingSugarGrams = ({ litres, tempC, co2Vol, sugarType }) =>
+  Math.max(0, co2Vol - residualCo2(tempC)) * litres * GRAMS_PER_LITRE_PER_VOL[sugarType];
+
+/** The priming sugar for what was entered at bottling. */
+export const bottlingSugarGrams = ({ bottlingL, bottlingTempC, co2Vol, sugarType }) =>
+  primingSugarGrams({ litres: bottlingL, tempC: bottlingTempC, co2Vol, sugarType });

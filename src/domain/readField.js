@@ -1,0 +1,70 @@
+// An entry is what a form holds for a field: a string once the brewer has typed in it, and the
+// stored number (or null) until then. So an untouched field is never rounded or converted.
+import { clamp } from "../utils/numbers.js";
+import { isAmbiguous, parseDecimal, parseGravity } from "./typedNumber.js";
+import { numberText, quantityText, toStored, unitSymbol } from "./units.js";
+
+export function entryText(field, entry, units) {
+  if (entry == null) return "";
+  return typeof entry === "string" ? entry : numberText(entry, field.quantity, units);
+}
+
+export function fieldLabel({ label, quantity }, units) {
+  const symbol = quantity && unitSymbol(quantity, units);
+  return symbol ? `${label} (${symbol})` : label;
+}
+
+function rangeMessage({ quantity, min, max, aboveMin }, units) {
+  const [low, high] = [numberText(min, quantity, units), quantityText(max, quantity, units)];
+  return aboveMin ? `Enter more than ${low}, up to ${high}.` : `Enter ${low} to ${high}.`;
+}
+
+function unreadableMessage(field, text, typing) {
+  if (field.quantity === "gravity") return "Enter a gravity, such as 1.050.";
+  if (!isAmbiguous(text, typing)) return "Enter just a number, such as 4.5.";
+  const [whole, fraction] = text.trim().split(",");
+  return `The comma could mean two things. Type ${whole}.${fraction} or ${whole}${fraction}.`;
+}
+
+function readNumber(field, text, typing) {
+  const { quantity, min, max } = field;
+  const shown = quantity === "gravity" ? parseGravity(text) : parseDecimal(text, typing);
+  if (shown === null) return { error: unreadableMessage(field, text, typing) };
+
+  // The limits as the message prints them, so that typing either one is accepted.
+  const [low, high] = [min, max].map((limit) => Number(numberText(limit, quantity, typing.units)));
+  if (shown < low || shown > high || (field.aboveMin && shown === low)) {
+    return { error: rangeMessage(field, typing.units) };
+  }
+  if (field.whole && !Number.isInteger(shown)) return { error: "Enter a whole number." };
+  return { value: clamp(toStored(shown, quantity, typing.units), min, max) };
+}
+
+function readText(field, text) {
+  const excess = [...text].length - field.maxLength;
+  if (excess > 0) return { error: `Up to ${field.maxLength} characters: remove ${excess}.` };
+  if (field.multiline) return { value: text };
+  return text.trim() ? { value: text.trim() } : { error: `Enter a ${field.label.toLowerCase()}.` };
+}
+
+/** `{value}` in stored units, or `{error}`. `typing` is `{units, decimalComma}`. */
+export function readField(field, entry, typing) {
+  if (!field.quantity) return readText(field, entry ?? "");
+  if (typeof entry === "number") return { value: entry };
+  if (entry?.trim()) return readNumber(field, entry, typing);
+  return field.optional ? { value: null } : { error: rangeMessage(field, typing.units) };
+}
+
+/** Reads each of `fields` from `entries`, whose other keys pass through. Bad values become null. */
+export function readFields(fields, entries, typing) {
+  const value = { ...entries };
+  const errors = {};
+  for (const [name, field] of Object.entries(fields)) {
+    const read = readField(field, entries[name], typing);
+    value[name] = read.value ?? null;
+    if (read.error) errors[name] = read.error;
+  }
+  return { value, errors };
+}
+
+export const hasErrors = (errors) => Object.keys(errors).length > 0;

@@ -1,0 +1,48 @@
+// The forms of the stages after brew day, with the rules that span more than one field.
+import { TASTING_CRITERIA } from "../constants/labels.js";
+import { pick } from "../utils/objects.js";
+import { FIELDS } from "./fields.js";
+import { readFields } from "./readField.js";
+import { asDisplayed, statText } from "./styleFit.js";
+
+export const READING_FIELDS = pick(FIELDS, ["sg", "tempC"]);
+
+export const BOTTLING_FIELDS = {
+  bottlingFG: FIELDS.fg,
+  bottlingL: FIELDS.beerL,
+  bottlingTempC: FIELDS.warmestC,
+  co2Vol: FIELDS.co2Vol,
+};
+
+export function finalGravityError(og, fg) {
+  if (og === null || fg === null || asDisplayed("fg", fg) <= asDisplayed("og", og)) return undefined;
+  return `This cannot be above the original gravity, ${statText("og", og)}.`;
+}
+
+const withError = (read, name, error) =>
+  error ? { value: { ...read.value, [name]: null }, errors: { ...read.errors, [name]: error } } : read;
+
+export function readGravityDrop(entries, typing) {
+  const read = readFields(pick(FIELDS, ["og", "fg"]), entries, typing);
+  return withError(read, "fg", finalGravityError(read.value.og, read.value.fg));
+}
+
+export function readBottlingEntries(entries, typing, og) {
+  const read = readFields(BOTTLING_FIELDS, entries, typing);
+  return withError(read, "bottlingFG", finalGravityError(og, read.value.bottlingFG));
+}
+
+export function readReadingEntries(entries, typing, now) {
+  const read = readFields(READING_FIELDS, entries, typing);
+  if (!entries.takenAt) return withError(read, "takenAt", "Enter a date and time.");
+  const isAhead = Date.parse(entries.takenAt) > now;
+  return withError(read, "takenAt", isAhead && "This is in the future.");
+}
+
+export function readTastingEntries(entries, typing) {
+  const read = readFields(pick(FIELDS, ["comment"]), entries, typing);
+  for (const criterion in TASTING_CRITERIA) {
+    if (!entries[criterion]) read.errors[criterion] = "Choose 1 to 5 stars.";
+  }
+  return read;
+}

@@ -1,0 +1,44 @@
+// Fits a run in progress to its edited recipe. What has happened stays, added or skipped time is
+// kept, and whatever the edit makes overdue falls due at once.
+import { boilCues, inTimeOrder, lengthSec, mashCues, withNextTemperatures } from "./timerPlan.js";
+import { amended, elapsedSec, pastCues } from "./timerRun.js";
+
+function replannedBoil(run, recipe, now) {
+  const elapsed = elapsedSec(run, now);
+  const flameOut = run.cues.find((cue) => cue.action === "flameOut");
+  const addedSec = flameOut.atSec - flameOut.timeMin * 60;
+  const past = new Map(pastCues(run, now).map((cue) => [cue.key, cue]));
+
+  const planned = boilCues(recipe);
+  if (planned.length === 0) return [...past.values(), { ...flameOut, atSec: elapsed }];
+  const cues = planned.map((cue) => {
+    const atSec = Math.max(elapsed, cue.atSec + addedSec);
+    const done = past.get(cue.key);
+    const isPutOff = done && atSec > elapsed && done.timeMin !== cue.timeMin;
+    return done && !isPutOff ? { ...cue, atSec: done.atSec, seen: done.seen } : { ...cue, atSec };
+  });
+  return inTimeOrder(cues);
+}
+
+function replannedMash(run, recipe, now) {
+  const elapsed = elapsedSec(run, now);
+  const cues = pastCues(run, now);
+  const current = run.cues[cues.length];
+  const doneKeys = new Set(cues.map((cue) => cue.key));
+
+  for (const cue of mashCues(recipe).filter(({ key }) => !doneKeys.has(key))) {
+    const startSec =
+      cue.key === current?.key
+        ? current.atSec - current.minutes * 60
+        : Math.max(elapsed, lengthSec(cues));
+    cues.push({ ...cue, atSec: Math.max(elapsed, lengthSec(cues), startSec + cue.minutes * 60) });
+  }
+  // With every remaining step removed, the mash ends now.
+  if (current && cues.length === doneKeys.size) cues.push({ ...current, atSec: elapsed });
+  return withNextTemperatures(cues);
+}
+
+const REPLANNERS = { boil: replannedBoil, mash: replannedMash };
+
+export const replan = (run, recipe, now) =>
+  amended(run, now, { label: recipe.name, cues: REPLANNERS[run.kind](run, recipe, now) });

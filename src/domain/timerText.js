@@ -1,0 +1,51 @@
+import { PHASES } from "../constants/labels.js";
+import { counted } from "../utils/numbers.js";
+import { WARNING_SEC } from "./timerPlan.js";
+import { quantityText, weightText } from "./units.js";
+
+const addition = (cue, units) => `${weightText(cue.amount, units)} ${cue.name}`;
+
+const PHRASES = {
+  boil: (cue, units) => `add ${addition(cue, units)}`,
+  whirlpool: (cue, units) => `whirlpool ${addition(cue, units)} for ${cue.timeMin} min`,
+  flameOut: () => "flame out",
+  endStep: ({ nextTempC }, units) =>
+    nextTempC === null
+      ? "mash ends"
+      : `step ends, go to ${quantityText(nextTempC, "temperature", units)}`,
+  ring: () => "time is up",
+};
+
+const areAdditions = (cues) => cues.every((cue) => cue.action === "boil");
+
+const phrases = (cues, units) => cues.map((cue) => PHRASES[cue.action](cue, units)).join("; ");
+
+const listed = (cues, units) =>
+  areAdditions(cues) ? cues.map((cue) => addition(cue, units)).join(", ") : phrases(cues, units);
+
+/** "Add 30 g Cascade, 5 g Irish Moss" or "Flame out; whirlpool 50 g Citra for 20 min". */
+export function cuesText(cues, units) {
+  const text = listed(cues, units);
+  return areAdditions(cues) ? `Add ${text}` : text[0].toUpperCase() + text.slice(1);
+}
+
+export function alertText({ atSec, due, soon }, units) {
+  const parts = [];
+  if (due.length > 0) parts.push(`${areAdditions(due) ? "Add now" : "Now"}: ${listed(due, units)}`);
+  for (const cueSec of new Set(soon.map((cue) => cue.atSec))) {
+    const wait = cueSec - atSec === WARNING_SEC ? "1 minute" : counted(cueSec - atSec, "second");
+    const cues = soon.filter((cue) => cue.atSec === cueSec);
+    parts.push(`In ${wait}: ${listed(cues, units)}`);
+  }
+  return parts.join(". ");
+}
+
+export const runTitle = ({ kind, label }) => (kind === "free" ? label : `${PHASES[kind]} · ${label}`);
+
+/** "4:05", or "1:30:00" from an hour up. */
+export function clockText(seconds) {
+  const twoDigits = (value) => String(value).padStart(2, "0");
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  const start = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
+  return `${start}:${twoDigits(seconds % 60)}`;
+}

@@ -1,0 +1,40 @@
+import { useForm, useSelector } from "@tanstack/react-form";
+import { useMemo, useState } from "react";
+import { hasErrors } from "../domain/readField";
+import { perObject } from "../utils/objects";
+import { useTyping } from "./useTyping";
+
+/**
+ * A form of entries. `read(entries, typing)` gives `{value, errors}`, and serves the inline
+ * messages, the live figures and the save alike. Keep `read` stable between renders.
+ */
+export function useEntryForm({ initial, read, units }) {
+  const typing = useTyping(units);
+  const [defaultValues] = useState(initial);
+  const [inputs] = useState(() => new Map());
+  const readEntries = useMemo(() => perObject((entries) => read(entries, typing)), [read, typing]);
+  const api = useForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    validators: {
+      onChange({ value }) {
+        const { errors } = readEntries(value);
+        return hasErrors(errors) ? { fields: errors } : undefined;
+      },
+    },
+    onSubmit: ({ value, meta }) => meta.onValid(readEntries(value).value),
+    onSubmitInvalid: ({ value }) => inputs.get(Object.keys(readEntries(value).errors)[0])?.focus(),
+  });
+  return useMemo(
+    () => ({ api, inputs, readEntries, units: typing.units }),
+    [api, inputs, readEntries, typing],
+  );
+}
+
+/** Redraws only when `select(entries)` changes. */
+export const useEntries = (form, select, isEqual) =>
+  useSelector(form.api.store, (state) => select(state.values), { compare: isEqual });
+
+/** Redraws only when `select({value, errors})` changes. */
+export const useFormResult = (form, select = (result) => result) =>
+  useEntries(form, (entries) => select(form.readEntries(entries)));

@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { evaluate } from "@tanstack/react-form";
+import { useRef } from "react";
+import { ask } from "../context/messages";
+import { useEntries } from "./useEntryForm";
+import { SAVE_FAILED, useTask } from "./useTask";
+
+const LEAVE_QUESTION = {
+  title: "Save your changes?",
+  message: "They will be lost if you leave without saving.",
+  actions: { discard: "Discard", cancel: "Cancel", save: "Save" },
+};
+
+/**
+ * Saves a form on the way out of its screen. `submit(leave)` validates, awaits `save(value)` and
+ * calls `leave` with its result. Leaving any other way with unsaved edits asks first.
+ */
+export function useFormSave(form, save, { isGuarded = true } = {}) {
+  const navigation = useNavigation();
+  const { run, failure } = useTask(SAVE_FAILED);
+  const isDone = useRef(false);
+  const isEdited = useEntries(form, (entries) => !evaluate(entries, form.api.options.defaultValues));
+
+  /** Does `work` and leaves, once only. */
+  const finish = (work, leave) =>
+    run(async () => {
+      if (isDone.current) return;
+      const result = await work();
+      isDone.current = true;
+      leave(result);
+    });
+  const onValid = (leave, work) => ({ onValid: (value) => finish(() => work(value), leave) });
+  const submit = (leave, work = save) => form.api.handleSubmit(onValid(leave, work));
+
+  usePreventRemove(isGuarded && isEdited, async ({ data }) => {
+    const leave = () => navigation.dispatch(data.action);
+    if (isDone.current) return leave();
+    const answer = await ask(LEAVE_QUESTION);
+    if (answer === "discard") leave();
+    if (answer === "save") await submit(leave);
+  });
+
+  return { submit, finish, failure };
+}

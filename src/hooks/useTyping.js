@@ -1,0 +1,9 @@
+import { useMemo } from "react";
+import { useUnits } from "../context/settings";
+import { usesDecimalComma } from "../device/system";
+
+/** How to read what this brewer types. `units` overrides the setting. */
+export function useTyping(units) {
+  const chosen = useUnits();
+  return useMemo(() => ({ units: units ?? chosen, decimalComma: usesDecimalComma() }), [units, chosen]);
+}
