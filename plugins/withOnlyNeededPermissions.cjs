@@ -1,7 +1,11 @@
 // List this plugin first: mods run in reverse order, and it undoes some of the others' work.
 const { mkdir, writeFile } = require("node:fs/promises");
 const path = require("node:path");
-const { withAndroidManifest, withDangerousMod, withEntitlementsPlist } = require("expo/config-plugins");
+const {
+  withAndroidManifest,
+  withDangerousMod,
+  withEntitlementsPlist,
+} = require("expo/config-plugins");
 
 const PERMISSIONS = [
   // Without these, Android 12 and later may deliver an alert up to an hour late.

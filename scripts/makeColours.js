@@ -2,27 +2,28 @@
 import { writeFileSync } from "node:fs";
 import { DARKEST_SHADE_SRM, SHADES_PER_SRM } from "../src/domain/colour.js";
 
-// Beer absorbs blue most and red least. Each channel fades by the Beer–Lambert law, at rates (per
-// SRM) chosen by eye to run from straw through amber and brown to black.
+// Beer absorbs blue most and red least. Each channel fades exponentially, at a rate chosen by eye
+// to run from straw through amber to brown, over a straight line that keeps the blacks distinct.
 const CHANNELS = [
-  { clear: 255, darkest: 4, rate: 0.046, hold: 2.5 },
-  { clear: 250, darkest: 2, rate: 0.088, hold: 0.5 },
-  { clear: 225, darkest: 2, rate: 0.3, hold: 0 },
+  { fading: 175, rate: 0.085, straight: 140 },
+  { fading: 215, rate: 0.115, straight: 58 },
+  { fading: 185, rate: 0.36, straight: 42 },
 ];
 
-const shadeAt = (srm) =>
-  CHANNELS.map(({ clear, darkest, rate, hold }) =>
-    Math.round(darkest + (clear - darkest) * Math.exp(-rate * Math.max(0, srm - hold))),
+const exactShade = (srm) =>
+  CHANNELS.map(({ fading, rate, straight }) =>
+    Math.min(255, fading * Math.exp(-rate * srm) + straight * (1 - srm / DARKEST_SHADE_SRM) + 2),
   );
 
-const shades = [shadeAt(0)];
+const shades = [exactShade(0).map(Math.round)];
 for (let step = 1; step <= DARKEST_SHADE_SRM * SHADES_PER_SRM; step++) {
   const previous = shades.at(-1);
-  const shade = shadeAt(step / SHADES_PER_SRM).map((value, i) => Math.min(value, previous[i]));
-  // Near black the curve moves by less than one 8-bit step, so take one from the brightest channel.
+  const exact = exactShade(step / SHADES_PER_SRM);
+  const shade = exact.map((value, i) => Math.min(Math.round(value), previous[i]));
+  // Where rounding repeats a shade, darken the channel that is furthest above its curve.
   if (shade.every((value, i) => value === previous[i])) {
-    const [red, green] = shade;
-    shade[green * 3 > red ? 1 : 0] -= 1;
+    const excess = shade.map((value, i) => value - exact[i]);
+    shade[excess.indexOf(Math.max(...excess))] -= 1;
   }
   shades.push(shade);
 }

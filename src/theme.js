@@ -59,6 +59,8 @@ export const layout = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  /** Makes room for a 44-point button in the corner of a card. */
+  cardTop: { gap: 4, marginTop: -6, marginBottom: -4, marginRight: -10 },
   input: {
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
@@ -68,6 +70,7 @@ export const layout = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  ruled: { gap: 4, borderTopWidth: 1, borderTopColor: colors.divider },
   aboveAddButton: { paddingBottom: 96 },
 });
 

@@ -13,7 +13,13 @@ export const BeerGlass = memo(function BeerGlass({ srm, size = 50 }) {
       <Svg width={size} height={size} viewBox="0 0 50 50">
         <Path d={GLASS.outline} fill={GLASS.foamColour} stroke={colors.border} strokeWidth={1.2} />
         <Path d={GLASS.beer} fill={shadeOf(srm)} />
-        <Path d={GLASS.shine} stroke="#FFFFFF" strokeOpacity={0.35} strokeWidth={1.6} strokeLinecap="round" />
+        <Path
+          d={GLASS.shine}
+          stroke="#FFFFFF"
+          strokeOpacity={0.35}
+          strokeWidth={1.6}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

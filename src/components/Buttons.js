@@ -37,7 +37,12 @@ export function AddButton({ label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: 12, paddingVertical: 6, borderWidth: 1, borderRadius: radius.button },
+  button: {
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: radius.button,
+  },
   label: { flexShrink: 1, textAlign: "center" },
   icon: { alignItems: "center" },
   add: { position: "absolute", right: gutter.header, bottom: gutter.header },

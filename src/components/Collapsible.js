@@ -17,6 +17,10 @@ export function Collapsible({ title, isOpen, onToggle, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: gutter.row, borderRadius: radius.input, backgroundColor: tones.info.fill },
+  panel: {
+    paddingHorizontal: gutter.row,
+    borderRadius: radius.input,
+    backgroundColor: tones.info.fill,
+  },
   content: { gap: 8, paddingBottom: gutter.row },
 });

@@ -33,7 +33,9 @@ export function DateTimeField({ label, value, onChange, error }) {
       },
     });
   }
-  return <SelectField label={label} value={dateTimeText(value)} error={error} onPress={askDayThenTime} />;
+  return (
+    <SelectField label={label} value={dateTimeText(value)} error={error} onPress={askDayThenTime} />
+  );
 }
 
 const styles = StyleSheet.create({ picker: { alignSelf: "flex-start" } });

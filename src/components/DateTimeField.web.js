@@ -11,8 +11,13 @@ export function DateTimeField({ label, value, onChange, error }) {
         "aria-label": label,
         max: "9999-12-31T23:59",
         defaultValue: value ? format(value, "yyyy-MM-dd'T'HH:mm") : "",
-        onChange: ({ target }) => onChange(target.value ? new Date(target.value).toISOString() : null),
-        style: [type.row, layout.input, { fontFamily: "System", borderStyle: "solid", boxSizing: "border-box" }],
+        onChange: ({ target }) =>
+          onChange(target.value ? new Date(target.value).toISOString() : null),
+        style: [
+          type.row,
+          layout.input,
+          { fontFamily: "System", borderStyle: "solid", boxSizing: "border-box" },
+        ],
       })}
     </FieldFrame>
   );

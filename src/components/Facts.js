@@ -17,7 +17,13 @@ export function Results({ facts }) {
   return (
     <View style={[layout.columns, styles.results]}>
       {facts.map(([label, text]) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${text || BLANK}`} style={layout.column}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${text || BLANK}`}
+          style={layout.column}
+        >
           <Text style={type.body}>{label}</Text>
           <Text style={[type.title, type.figures]}>{text || BLANK}</Text>
         </View>

@@ -4,7 +4,15 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /** A thumbnail, a name over a grey second line, and a note. `action` is a control of its own. */
-export function ListRow({ thumbnail, title, subtitle, aside, action, subtitleLines = 1, ...props }) {
+export function ListRow({
+  thumbnail,
+  title,
+  subtitle,
+  aside,
+  action,
+  subtitleLines = 1,
+  ...props
+}) {
   return (
     <View style={styles.row}>
       <Touchable style={styles.main} {...props}>

@@ -7,7 +7,10 @@ export function Notice({ tone = "info", title, text, action }) {
   if (!text) return null;
   const { text: color, fill } = tones[tone];
   return (
-    <View role={tone === "info" ? undefined : "alert"} style={[styles.notice, { backgroundColor: fill }]}>
+    <View
+      role={tone === "info" ? undefined : "alert"}
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
       {title ? <Text style={[type.heading, { color }]}>{title}</Text> : null}
       <Text style={[type.body, { color }]}>{text}</Text>
       {action ? <ActionButton mode="outlined" style={styles.action} {...action} /> : null}

@@ -3,15 +3,16 @@ import { StyleSheet, Text, View } from "react-native";
 import { guideFacts, mashStepFacts, mashTitle, waterFacts } from "../domain/facts";
 import { describeLines } from "../domain/lineText";
 import { colors, gutter, layout, type } from "../theme";
-import { ActionButton } from "./Buttons";
 import { BeerGlass } from "./BeerGlass";
+import { ActionButton } from "./Buttons";
 import { Bullets, FactList } from "./Facts";
 import { FullWidth, Section } from "./Page";
 import { PillList } from "./Pills";
 
 /** The top of a details page: name, glass, pills and a switch between unit systems. */
 export function RecipeHeading({ name, subtitle, srm, pills, units, onChangeUnits }) {
-  const other = units === "metric" ? { units: "us", label: "US units" } : { units: "metric", label: "metric" };
+  const other =
+    units === "metric" ? { units: "us", label: "US units" } : { units: "metric", label: "metric" };
   return (
     <View style={layout.stack}>
       <Text role="heading" aria-level={2} style={type.title}>

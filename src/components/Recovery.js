@@ -7,7 +7,11 @@ import { EmptyState } from "./Notices";
 export function Recovery({ title, text, onRetry }) {
   return (
     <View style={[layout.page, styles.centre]}>
-      <EmptyState picture={<Icon name="error-outline" size={48} color={tones.error.text} />} title={title} text={text}>
+      <EmptyState
+        picture={<Icon name="error-outline" size={48} color={tones.error.text} />}
+        title={title}
+        text={text}
+      >
         <ActionButton label="Try again" onPress={onRetry} />
       </EmptyState>
     </View>

@@ -58,7 +58,11 @@ const StyleBar = memo(function StyleBar({ stat, text, verdict, beerStyle, marker
   const range = styleRangeText(beerStyle, stat);
   const band = verdict && { backgroundColor: verdict === "in range" ? colors.green : colors.amber };
   return (
-    <View accessible role="group" aria-label={`${STATS[stat]} ${text}, ${verdict ?? "unknown"} for ${range}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${STATS[stat]} ${text}, ${verdict ?? "unknown"} for ${range}`}
+    >
       <View style={layout.row}>
         <Text style={[type.label, type.figures]}>{`${STATS[stat]} ${text}`}</Text>
         <Text style={[type.small, layout.fill, { color: toneOf(verdict)?.text }]}>{verdict}</Text>
@@ -74,7 +78,9 @@ const StyleBar = memo(function StyleBar({ stat, text, verdict, beerStyle, marker
 
 function markerPct(beerStyle, stat, value) {
   const [min, max] = styleRange(beerStyle, stat);
-  return Math.round(clamp(RANGE_START_PCT + ((value - min) / (max - min)) * RANGE_WIDTH_PCT, 1, 99));
+  return Math.round(
+    clamp(RANGE_START_PCT + ((value - min) / (max - min)) * RANGE_WIDTH_PCT, 1, 99),
+  );
 }
 
 /** For each figure, the style's range and where the recipe sits. */

@@ -11,7 +11,9 @@ function Bar({ isHome, actions, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, isHome && styles.home, { marginTop: top }]}>
-      {isHome ? null : <IconAction icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />}
+      {isHome ? null : (
+        <IconAction icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
+      )}
       {children}
       {actions}
     </View>

@@ -18,7 +18,12 @@ export function UnderlinedTabs({ tabs, current, onSelect }) {
 
   return (
     <View role="tablist" style={styles.bar}>
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} onContentSizeChange={() => centre(false)}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => centre(false)}
+      >
         {Object.entries(tabs).map(([key, label]) => (
           <Touchable
             key={key}
@@ -37,7 +42,12 @@ export function UnderlinedTabs({ tabs, current, onSelect }) {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface },
-  tab: { minHeight: 48, alignItems: "center", borderBottomWidth: 3, borderBottomColor: "transparent" },
+  tab: {
+    minHeight: 48,
+    alignItems: "center",
+    borderBottomWidth: 3,
+    borderBottomColor: "transparent",
+  },
   underlined: { borderBottomColor: colors.primary },
   current: { color: colors.primary },
 });

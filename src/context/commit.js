@@ -37,7 +37,12 @@ export async function commitRuns(work, { commit = transaction, ask = false } = {
   tick();
   const { units } = useSettings.getState();
   const added = after.flatMap((run) =>
-    notificationsFromChange({ before: before.find(({ id }) => id === run.id), after: run, now, units }),
+    notificationsFromChange({
+      before: before.find(({ id }) => id === run.id),
+      after: run,
+      now,
+      units,
+    }),
   );
   await syncAlerts({ ask, added });
 }

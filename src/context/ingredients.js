@@ -23,8 +23,3 @@ export async function saveIngredient({ id = newId(), ...figures }) {
 }
 
 export const deleteIngredient = (id) => commitIngredients((db) => deleteUnusedIngredient(db, id));
-
-export const countRecipesUsing = (recipes, ingredientId) =>
-  Object.values(recipes).filter(({ lines }) =>
-    lines.some((line) => line.ingredientId === ingredientId),
-  ).length;

@@ -24,10 +24,13 @@ export async function loadJournal(recipeId) {
 }
 
 async function commitNote(recipeId, phase, change) {
-  putJournal(recipeId, { notes: await transaction((db) => changeNote(db, recipeId, phase, change)) });
+  putJournal(recipeId, {
+    notes: await transaction((db) => changeNote(db, recipeId, phase, change)),
+  });
 }
 
-export const saveNoteText = (recipeId, phase, text) => commitNote(recipeId, phase, () => ({ text }));
+export const saveNoteText = (recipeId, phase, text) =>
+  commitNote(recipeId, phase, () => ({ text }));
 
 async function attachPhoto(recipeId, phase, temporaryUri) {
   const name = `${newId()}.jpg`;

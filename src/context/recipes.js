@@ -11,6 +11,7 @@ import { deletePhoto } from "../device/photoFiles";
 import { newId } from "../device/system";
 import { nameWithSuffix, unbrewed } from "../domain/recipe";
 import { replan } from "../domain/timerReplan";
+import { omit } from "../utils/objects";
 import { nowIso } from "./clock";
 import { commitRecipe, commitRecipeAndRuns, commitRuns } from "./commit";
 import { dropDrafts } from "./drafts";
@@ -69,8 +70,6 @@ export const saveTasting = (id, tasting) =>
     await advanceStatus(db, id, "tasted", nowIso());
   });
 
-const without = (keyed, id) => Object.fromEntries(Object.entries(keyed).filter(([key]) => key !== id));
-
 export async function deleteRecipe(id) {
   let notes;
   await commitRuns(async (db) => {
@@ -78,8 +77,8 @@ export async function deleteRecipe(id) {
     await deleteRecipeRows(db, id);
   });
   useStore.setState(({ recipes, journals }) => ({
-    recipes: without(recipes, id),
-    journals: without(journals, id),
+    recipes: omit(recipes, id),
+    journals: omit(journals, id),
   }));
   dropDrafts(id);
   const photoNames = Object.values(notes).flatMap((note) => note.photoNames);

@@ -11,7 +11,9 @@ export const writeIngredient = (db, ingredient) =>
   upsertRows(db, "ingredients", ["id", "name", "type", ...INGREDIENT_FIGURES], [ingredient]);
 
 export async function deleteUnusedIngredient(db, id) {
-  const use = await db.getFirstAsync("SELECT 1 FROM recipeIngredients WHERE ingredientId = ?", [id]);
+  const use = await db.getFirstAsync("SELECT 1 FROM recipeIngredients WHERE ingredientId = ?", [
+    id,
+  ]);
   if (use) throw new Error("A recipe uses this ingredient.");
   await deleteRow(db, "ingredients", id);
 }

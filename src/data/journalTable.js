@@ -7,7 +7,10 @@ const BLANK_NOTE = { text: "", photoNames: [] };
 export async function selectNotes(db, recipeId) {
   const rows = await db.getAllAsync("SELECT * FROM phaseNotes WHERE recipeId = ?", [recipeId]);
   return Object.fromEntries(
-    rows.map(({ phase, text, photoNames }) => [phase, { text, photoNames: JSON.parse(photoNames) }]),
+    rows.map(({ phase, text, photoNames }) => [
+      phase,
+      { text, photoNames: JSON.parse(photoNames) },
+    ]),
   );
 }
 

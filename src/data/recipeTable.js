@@ -25,7 +25,11 @@ async function selectRecipes(db, id) {
   }
   for (const [list, { table, columns }] of Object.entries(LISTS)) {
     const what = `recipeId, ${columns.join(", ")} FROM ${table}`;
-    for (const { recipeId, ...item } of await select(what, "recipeId", "ORDER BY recipeId, position")) {
+    for (const { recipeId, ...item } of await select(
+      what,
+      "recipeId",
+      "ORDER BY recipeId, position",
+    )) {
       recipes[recipeId][list].push(item);
     }
   }

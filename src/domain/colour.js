@@ -1,3 +1,4 @@
+import { sumOf } from "../utils/numbers.js";
 import { METRIC_PER_US } from "./gravity.js";
 
 export const EBC_PER_SRM = 1.97;
@@ -11,6 +12,8 @@ export const colourUnits = (line) => toLovibond(line.colorEBC) * line.amount * M
 
 /** Dan Morey's equation. */
 export const moreySrm = (maltColourUnits) => 1.4922 * maltColourUnits ** 0.6859;
+
+export const gristSrm = (malts, litres) => moreySrm(sumOf(malts, colourUnits) / litres);
 
 export const shadeIndex = (srm) => Math.round(Math.min(srm, DARKEST_SHADE_SRM) * SHADES_PER_SRM);
 

@@ -4,7 +4,10 @@ import { asDisplayed } from "./styleFit.js";
 const wholePoints = (sg) => Math.round(asDisplayed("fg", sg) * 1000);
 
 export const latestReading = (readings) =>
-  readings.reduce((latest, next) => (!latest || next.takenAt >= latest.takenAt ? next : latest), null);
+  readings.reduce(
+    (latest, next) => (!latest || next.takenAt >= latest.takenAt ? next : latest),
+    null,
+  );
 
 export function isTargetReached(readings, predictedFg) {
   const latest = latestReading(readings);

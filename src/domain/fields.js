@@ -61,8 +61,11 @@ export const FIELDS = {
   warmestC: temperature("Highest temperature since fermentation ended"),
   co2Vol: number("Target CO₂", "co2", 0, 5),
 
+  sampleC: temperature("Sample temperature"),
+  wortVolume: volume("Wort volume"),
+  water: number("Water added", "volume", 0, 10000),
   calibrationC: temperature("Calibration temperature"),
   ibu: optional(number("Bitterness (IBU)", "count", 0, 1000)),
-  srm: number("Colour (SRM)", "count", 0, 1000),
+  newBatchL: volume("New batch volume"),
   timerMinutes: number("Time", "minutes", 0, MINUTES_PER_DAY, { aboveMin: true }),
 };

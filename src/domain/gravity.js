@@ -17,7 +17,7 @@ export const extractedPoints = (line, efficiencyPct) =>
 
 export const alcoholByVolume = (og, fg) => (og - fg) * 131.25;
 
-export const apparentAttenuationPct = (og, fg) => (og > 1 ? ((og - fg) / (og - 1)) * 100 : null);
+export const apparentAttenuationPct = (og, fg) => ((og - fg) / (og - 1)) * 100;
 
 /** The ASBC's cubic fit. It is a hair below zero for plain water. */
 export const toPlato = (sg) =>

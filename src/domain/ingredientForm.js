@@ -24,5 +24,8 @@ export function readIngredientEntries(entries, typing) {
   const { value, errors } = readFields(fields, entries, typing);
   const choices = entries.type === "yeast" ? ["yeastKind", "fermentationType"] : [];
   const blank = Object.fromEntries(INGREDIENT_FIGURES.map((figure) => [figure, null]));
-  return { value: { ...blank, ...pick(value, ["type", ...choices, ...Object.keys(fields)]) }, errors };
+  return {
+    value: { ...blank, ...pick(value, ["type", ...choices, ...Object.keys(fields)]) },
+    errors,
+  };
 }

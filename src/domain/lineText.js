@@ -25,7 +25,8 @@ function packagingText(line) {
 function timingText(line, { boilMin }) {
   if (line.use === "boil") return `Boil ${minutesBoiled(line, boilMin)} min`;
   if (line.use === "whirlpool") return `Whirlpool ${line.timeMin} min`;
-  if (line.use !== "dryHop") return line.type !== "grain" && line.type !== "yeast" && USES[line.use];
+  if (line.use !== "dryHop")
+    return line.type !== "grain" && line.type !== "yeast" && USES[line.use];
   const start = line.startDay == null ? "" : ` from day ${line.startDay}`;
   return `Dry hop ${quantityText(line.timeMin, "days", "metric")}${start}`;
 }
@@ -35,7 +36,10 @@ export function figuresText(ingredient) {
   const { type, colorEBC, alphaPct, attenuationPct, canIbu } = ingredient;
   if (type === "hop") return `${percentText(alphaPct)} alpha`;
   if (type === "yeast") {
-    const kind = [YEAST_KINDS[ingredient.yeastKind], FERMENTATION_TYPES[ingredient.fermentationType]];
+    const kind = [
+      YEAST_KINDS[ingredient.yeastKind],
+      FERMENTATION_TYPES[ingredient.fermentationType],
+    ];
     return dotted(...kind, `${percentText(attenuationPct)} attenuation`);
   }
   return canIbu ? "Hopped" : dotted(colorEBC != null && quantityText(colorEBC, "ebc", "metric"));
@@ -58,6 +62,7 @@ export function describeLines(recipe, units) {
   const rowOf = (line) => ({
     key: line.index,
     use: line.use,
+    type: line.type,
     name: line.name,
     amount: amountText(line, units),
     detail: dotted(

@@ -67,4 +67,6 @@ export function readFields(fields, entries, typing) {
   return { value, errors };
 }
 
+export const readerOf = (fields) => (entries, typing) => readFields(fields, entries, typing);
+
 export const hasErrors = (errors) => Object.keys(errors).length > 0;

@@ -1,4 +1,4 @@
-import { STATUSES } from "../constants/labels.js";
+import { PHASES, STATUSES } from "../constants/labels.js";
 import { pick } from "../utils/objects.js";
 import { FIELDS } from "./fields.js";
 
@@ -54,16 +54,29 @@ export function nameWithSuffix(name, suffix) {
   return [...name].slice(0, FIELDS.name.maxLength - ending.length).join("") + ending;
 }
 
-export function nextPhase({ status, method, mashSteps, session }) {
-  const start = mashSteps.length > 0 || method === "allGrain" ? "mash" : "boil";
-  const firstPhase = method === "kit" && start === "boil" ? "fermenter" : start;
-  const isInFermenter = (session.measuredOG ?? session.wortL ?? session.waterAddedL) != null;
-  const brewDayPhase = session.preBoilSG == null ? firstPhase : "boil";
-  return {
-    draft: isInFermenter ? "fermentation" : firstPhase,
-    brewing: isInFermenter ? "fermentation" : brewDayPhase,
-    fermenting: "fermentation",
-    bottled: "tasting",
-    tasted: null,
-  }[status];
+/** Where brew day starts: extracts and kits skip what they do not need. */
+export function firstPhase({ method, mashSteps }) {
+  if (method === "allGrain" || mashSteps.length > 0) return "mash";
+  return method === "kit" ? "fermenter" : "boil";
+}
+
+function brewDayPhase(recipe) {
+  const { measuredOG, wortL, waterAddedL, preBoilSG } = recipe.session;
+  if ((measuredOG ?? wortL ?? waterAddedL) != null) return "fermentation";
+  return preBoilSG == null ? firstPhase(recipe) : "boil";
+}
+
+/** The phase to work on next, or null when the beer has been tasted. */
+export function nextPhase(recipe, { isFermented }) {
+  if (recipe.status === "tasted") return null;
+  if (recipe.status === "bottled") return "tasting";
+  if (recipe.status === "fermenting") return isFermented ? "bottling" : "fermentation";
+  return brewDayPhase(recipe);
+}
+
+/** The phase that follows `phase`. After a steep there is nothing to filter or measure. */
+export function phaseAfter({ method }, phase) {
+  if (phase === "mash" && method !== "allGrain") return firstPhase({ method, mashSteps: [] });
+  const phases = Object.keys(PHASES);
+  return phases[phases.indexOf(phase) + 1];
 }

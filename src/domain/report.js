@@ -59,7 +59,11 @@ export function reportSections({ recipe, style, journal, units }) {
     ...guideSections(recipe, units),
     ...phaseSections({ recipe, journal, units }),
   ]
-    .map(({ title, lines, photoNames = [] }) => ({ title, lines: lines.filter(Boolean), photoNames }))
+    .map(({ title, lines, photoNames = [] }) => ({
+      title,
+      lines: lines.filter(Boolean),
+      photoNames,
+    }))
     .filter(({ lines, photoNames }) => lines.length + photoNames.length > 0);
 }
 

@@ -11,7 +11,9 @@ export function scaleRecipe(recipe, batchL) {
     ...withAmounts(recipe, () => factor),
     batchL,
     boilL: recipe.boilL * factor,
-    ...(session?.mashWaterL && { session: { ...session, mashWaterL: session.mashWaterL * factor } }),
+    ...(session?.mashWaterL && {
+      session: { ...session, mashWaterL: session.mashWaterL * factor },
+    }),
   };
 }
 
@@ -19,7 +21,9 @@ export function scaleRecipe(recipe, batchL) {
 export function fitRecipe(recipe, { batchL, efficiencyPct }) {
   const grainFactor = recipe.efficiencyPct / efficiencyPct;
   return {
-    ...withAmounts(scaleRecipe(recipe, batchL), (line) => (line.type === "grain" ? grainFactor : 1)),
+    ...withAmounts(scaleRecipe(recipe, batchL), (line) =>
+      line.type === "grain" ? grainFactor : 1,
+    ),
     efficiencyPct,
   };
 }

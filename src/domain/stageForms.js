@@ -7,23 +7,29 @@ import { asDisplayed, statText } from "./styleFit.js";
 
 export const READING_FIELDS = pick(FIELDS, ["sg", "tempC"]);
 
-export const BOTTLING_FIELDS = {
-  bottlingFG: FIELDS.fg,
+export const GRAVITY_FIELDS = pick(FIELDS, ["og", "fg"]);
+
+export const PRIMING_FIELDS = {
   bottlingL: FIELDS.beerL,
   bottlingTempC: FIELDS.warmestC,
   co2Vol: FIELDS.co2Vol,
 };
 
-export function finalGravityError(og, fg) {
-  if (og === null || fg === null || asDisplayed("fg", fg) <= asDisplayed("og", og)) return undefined;
+export const BOTTLING_FIELDS = { bottlingFG: FIELDS.fg, ...PRIMING_FIELDS };
+
+function finalGravityError(og, fg) {
+  if (og === null || fg === null || asDisplayed("fg", fg) <= asDisplayed("og", og))
+    return undefined;
   return `This cannot be above the original gravity, ${statText("og", og)}.`;
 }
 
 const withError = (read, name, error) =>
-  error ? { value: { ...read.value, [name]: null }, errors: { ...read.errors, [name]: error } } : read;
+  error
+    ? { value: { ...read.value, [name]: null }, errors: { ...read.errors, [name]: error } }
+    : read;
 
 export function readGravityDrop(entries, typing) {
-  const read = readFields(pick(FIELDS, ["og", "fg"]), entries, typing);
+  const read = readFields(GRAVITY_FIELDS, entries, typing);
   return withError(read, "fg", finalGravityError(read.value.og, read.value.fg));
 }
 

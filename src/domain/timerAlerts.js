@@ -12,9 +12,10 @@ const TITLE_LENGTH = 32;
 
 function notificationOf(run, alert, units) {
   const title = alertText(alert, units);
-  const body = title.length > TITLE_LENGTH ? `${title}\n${runTitle(run)}` : runTitle(run);
+  const source = runTitle(run);
+  const body = title.length > TITLE_LENGTH ? `${title}\n${source}` : source;
   const data = { recipeId: run.recipeId, kind: run.kind };
-  return { id: alert.id, fireAt: alert.fireAt, title, body, data };
+  return { id: alert.id, fireAt: alert.fireAt, title, body, source, data };
 }
 
 /** Notifications that fire after the instant `since`, soonest first. */

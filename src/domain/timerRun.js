@@ -38,12 +38,12 @@ export function nextCues(run, now) {
 /** Cues that have fallen due and that the brewer has not ticked off. */
 export const unseenCues = (run, now) => pastCues(run, now).filter((cue) => !cue.seen);
 
+export const untilNextSec = (run, now) =>
+  (nextCues(run, now)[0]?.atSec ?? lengthSec(run.cues)) - elapsedSec(run, now);
+
 /** What the big digits show: the current step of a mash, or all that is left of any other run. */
-export function countdownSec(run, now) {
-  const [next] = nextCues(run, now);
-  const until = run.kind === "mash" && next ? next.atSec : lengthSec(run.cues);
-  return until - elapsedSec(run, now);
-}
+export const countdownSec = (run, now) =>
+  run.kind === "mash" ? untilNextSec(run, now) : lengthSec(run.cues) - elapsedSec(run, now);
 
 /** The run's alerts as they now stand on the clock, past ones too. None while it is paused. */
 export function timedAlerts(run) {
@@ -105,5 +105,8 @@ export function skipAhead(run, now) {
 
 export function markSeen(run, now) {
   const past = pastCues(run, now);
-  return { ...run, cues: run.cues.map((cue) => (past.includes(cue) ? { ...cue, seen: true } : cue)) };
+  return {
+    ...run,
+    cues: run.cues.map((cue) => (past.includes(cue) ? { ...cue, seen: true } : cue)),
+  };
 }

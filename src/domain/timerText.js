@@ -1,6 +1,6 @@
 import { PHASES } from "../constants/labels.js";
 import { counted } from "../utils/numbers.js";
-import { WARNING_SEC } from "./timerPlan.js";
+import { alertsOf, lengthSec, WARNING_SEC } from "./timerPlan.js";
 import { quantityText, weightText } from "./units.js";
 
 const addition = (cue, units) => `${weightText(cue.amount, units)} ${cue.name}`;
@@ -40,7 +40,8 @@ export function alertText({ atSec, due, soon }, units) {
   return parts.join(". ");
 }
 
-export const runTitle = ({ kind, label }) => (kind === "free" ? label : `${PHASES[kind]} · ${label}`);
+export const runTitle = ({ kind, label }) =>
+  kind === "free" ? label : `${PHASES[kind]} · ${label}`;
 
 /** "4:05", or "1:30:00" from an hour up. */
 export function clockText(seconds) {
@@ -48,4 +49,28 @@ export function clockText(seconds) {
   const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
   const start = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
   return `${start}:${twoDigits(seconds % 60)}`;
+}
+
+export const STATE_LABELS = {
+  running: "Running",
+  paused: "Paused",
+  waiting: "Waiting for you",
+  finished: "Finished",
+};
+
+/** One row for each mash step, or for each moment of a boil, with how many cues it completes. */
+export function timelineRows(cues, units) {
+  if (cues[0]?.action === "endStep") {
+    return cues.map(({ tempC, minutes }, index) => ({
+      when: `${minutes} min`,
+      what: `Hold at ${quantityText(tempC, "temperature", units)}`,
+      cuesDone: index + 1,
+    }));
+  }
+  const moments = alertsOf(cues).filter(({ due }) => due.length > 0);
+  return moments.map(({ atSec, due }) => ({
+    when: clockText(lengthSec(cues) - atSec),
+    what: cuesText(due, units),
+    cuesDone: cues.indexOf(due.at(-1)) + 1,
+  }));
 }

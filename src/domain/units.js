@@ -61,5 +61,7 @@ export const weightText = (kg, units) =>
 /** Yeast and priming sugar are weighed in grams everywhere, so US units give both. */
 export function gramsText(grams, units) {
   const inGrams = `${roundTo(grams, grams < 100 ? 1 : 0)} g`;
-  return units === "us" ? `${quantityText(grams / 1000, "smallMass", units)} (${inGrams})` : inGrams;
+  return units === "us"
+    ? `${quantityText(grams / 1000, "smallMass", units)} (${inGrams})`
+    : inGrams;
 }

@@ -19,7 +19,10 @@ export function useFormSave(form, save, { isGuarded = true } = {}) {
   const navigation = useNavigation();
   const { run, failure } = useTask(SAVE_FAILED);
   const isDone = useRef(false);
-  const isEdited = useEntries(form, (entries) => !evaluate(entries, form.api.options.defaultValues));
+  const isEdited = useEntries(
+    form,
+    (entries) => !evaluate(entries, form.api.options.defaultValues),
+  );
 
   /** Does `work` and leaves, once only. */
   const finish = (work, leave) =>

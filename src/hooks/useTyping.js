@@ -5,5 +5,8 @@ import { usesDecimalComma } from "../device/system";
 /** How to read what this brewer types. `units` overrides the setting. */
 export function useTyping(units) {
   const chosen = useUnits();
-  return useMemo(() => ({ units: units ?? chosen, decimalComma: usesDecimalComma() }), [units, chosen]);
+  return useMemo(
+    () => ({ units: units ?? chosen, decimalComma: usesDecimalComma() }),
+    [units, chosen],
+  );
 }

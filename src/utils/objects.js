@@ -19,3 +19,6 @@ export function perObject(compute) {
     return results.get(object);
   };
 }
+
+export const omit = (object, key) =>
+  Object.fromEntries(Object.entries(object).filter(([other]) => other !== key));

@@ -1,0 +1,27 @@
+import { pick } from "../utils/objects.js";
+import { PHASES } from "./labels.js";
+
+export const PRODUCTION_TABS = pick(PHASES, [
+  "mash",
+  "filter",
+  "preBoil",
+  "boil",
+  "fermenter",
+  "pitching",
+]);
+
+const PHASE_SCREENS = {
+  recipe: "Editor",
+  fermentation: "Fermentation",
+  bottling: "Bottling",
+  tasting: "Tasting",
+};
+
+/** The screen name and params at which a phase of a recipe is worked on. */
+export const phaseRoute = (recipeId, phase) =>
+  phase in PRODUCTION_TABS
+    ? ["Production", { recipeId, screen: phase }]
+    : [PHASE_SCREENS[phase], { recipeId }];
+
+export const timerRoute = ({ recipeId, kind }) =>
+  kind === "free" ? ["TimerTool"] : phaseRoute(recipeId, kind);

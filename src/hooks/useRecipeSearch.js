@@ -1,0 +1,22 @@
+import { useMemo } from "react";
+import { METHODS, STATUSES } from "../constants/labels";
+import { styleOf } from "../context/catalogue";
+import { styleTerms } from "../domain/librarySearch";
+import { perObject } from "../utils/objects";
+import { rankedMatches, searchableText } from "../utils/textSearch";
+
+// Styles, methods and ingredients recur across recipes, so each one's text is worked out once.
+const termTexts = new Map();
+const textOf = (terms) =>
+  terms
+    .map((term) => termTexts.get(term) ?? termTexts.set(term, searchableText([term])).get(term))
+    .join("");
+
+const tiersOf = perObject(({ name, styleId, method, status, lines }) => [
+  searchableText([name]) + textOf(styleTerms(styleOf(styleId))),
+  textOf([METHODS[method], STATUSES[status]]),
+  textOf(lines.map((line) => line.name)),
+]);
+
+export const useRecipeSearch = (recipes, query) =>
+  useMemo(() => rankedMatches(recipes, query, tiersOf), [recipes, query]);

@@ -1,0 +1,58 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useCallback, useEffect, useState } from "react";
+import { Recovery } from "../components/Recovery";
+import { timerRoute } from "../constants/routes";
+import { onNotificationTap } from "../context/device";
+import { useStartup } from "../hooks/useStartup";
+import { colors } from "../theme";
+import { HomeTabs } from "./HomeTabs";
+import { Messages } from "./Messages";
+import { STACK_SCREENS } from "./stackScreens";
+import { TimerOverlay } from "./TimerOverlay";
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+const DOCUMENT_TITLE = { enabled: false };
+
+function Navigation() {
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  const openTimer = useCallback((timer) => navigation.navigate(...timerRoute(timer)), [navigation]);
+  useEffect(() => (isReady ? onNotificationTap(openTimer) : undefined), [isReady, openTimer]);
+
+  return (
+    <>
+      <NavigationContainer
+        ref={navigation}
+        theme={THEME}
+        documentTitle={DOCUMENT_TITLE}
+        onReady={() => setReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          {Object.entries(STACK_SCREENS).map(([name, load]) => (
+            <Stack.Screen key={name} name={name} getComponent={load} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <TimerOverlay onOpen={openTimer} />
+      <Messages />
+    </>
+  );
+}
+
+export function Root() {
+  const { isReady, failure, retry } = useStartup();
+  if (failure)
+    return <Recovery title="Your recipes could not be opened" text={failure} onRetry={retry} />;
+  return isReady ? <Navigation /> : null;
+}

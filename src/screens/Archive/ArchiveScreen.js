@@ -1,0 +1,127 @@
+import { memo, useMemo, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { EmptyState } from "../../components/Notices";
+import { Screen } from "../../components/Page";
+import { ResultList } from "../../components/ResultList";
+import { TitleBar } from "../../components/TitleBar";
+import { Touchable } from "../../components/Touchable";
+import { BLANK, STATS } from "../../constants/labels";
+import { statText } from "../../domain/styleFit";
+import { useRecipes } from "../../hooks/useRecipes";
+import { colors, gutter, layout, type } from "../../theme";
+import { dateText } from "../../utils/dates";
+import { mapValues } from "../../utils/objects";
+import { orderedBy } from "../../utils/ordering";
+import { COLUMNS, FIGURE_COLUMNS, TEXT_COLUMNS } from "./columns";
+
+function cellText(value, column) {
+  if (value == null) return BLANK;
+  if (column in STATS) return statText(column, value);
+  if (column === "rating") return `${value} ★`;
+  return column === "date" ? dateText(value) : value;
+}
+
+const ArchiveRow = memo(function ArchiveRow({ recipe, navigation }) {
+  const cells = mapValues(COLUMNS, ({ by }, column) => cellText(by(recipe), column));
+  return (
+    <Touchable
+      aria-label={Object.entries(cells)
+        .map(([column, text]) => `${COLUMNS[column].label} ${text}`)
+        .join(", ")}
+      onPress={() => navigation.navigate("Overview", { recipeId: recipe.id })}
+      style={[layout.ruled, styles.row]}
+    >
+      <Text numberOfLines={1} style={type.row}>
+        {cells.name}
+      </Text>
+      <View style={layout.row}>
+        <Text numberOfLines={1} style={[type.small, layout.fill]}>
+          {cells.style}
+        </Text>
+        <Text style={type.small}>{cells.date}</Text>
+      </View>
+      <View style={styles.cells}>
+        {Object.keys(FIGURE_COLUMNS).map((column) => (
+          <Text
+            key={column}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={[type.body, type.figures, layout.fill]}
+          >
+            {cells[column]}
+          </Text>
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+function Headings({ columns, sort, onSort }) {
+  return (
+    <View style={styles.cells}>
+      {Object.entries(columns).map(([column, { label }]) => {
+        const isSorted = column === sort.column;
+        const direction = sort.descending ? "descending" : "ascending";
+        return (
+          <Touchable
+            key={column}
+            aria-label={`Sort by ${label}${isSorted ? `, now ${direction}` : ""}`}
+            onPress={() =>
+              onSort({
+                column,
+                descending: isSorted ? !sort.descending : column === "date" || column === "rating",
+              })
+            }
+            style={layout.fill}
+          >
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={[type.small, styles.heading, isSorted && styles.sorted]}
+            >
+              {isSorted ? `${label}${sort.descending ? "↓" : "↑"}` : label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ArchiveScreen({ navigation }) {
+  const recipes = useRecipes();
+  const [sort, setSort] = useState({ column: "date", descending: true });
+  const sorted = useMemo(() => orderedBy(recipes, COLUMNS[sort.column].by, sort), [recipes, sort]);
+
+  return (
+    <Screen isHome>
+      <TitleBar isHome title="Archive" />
+      {recipes.length === 0 ? (
+        <EmptyState
+          title="Nothing to compare yet"
+          text="Add a recipe on the Recipes tab, and its figures and rating appear here."
+        />
+      ) : (
+        <>
+          <View style={styles.headings}>
+            <Headings columns={TEXT_COLUMNS} sort={sort} onSort={setSort} />
+            <Headings columns={FIGURE_COLUMNS} sort={sort} onSort={setSort} />
+          </View>
+          <ResultList
+            search={sort}
+            data={sorted}
+            renderItem={({ item }) => <ArchiveRow recipe={item} navigation={navigation} />}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { paddingHorizontal: gutter.header, backgroundColor: colors.surface },
+  heading: { fontWeight: "bold" },
+  sorted: { color: colors.primary },
+  row: { gap: 2, paddingVertical: 8, paddingHorizontal: gutter.header },
+  cells: { flexDirection: "row" },
+});

@@ -1,0 +1,46 @@
+import { useCallback } from "react";
+import { saveBottling } from "../../context/recipes";
+import { actualAbv, batchFigures } from "../../domain/batch";
+import { latestReading } from "../../domain/fermentation";
+import { DEFAULT_CO2_VOL } from "../../domain/priming";
+import { BOTTLING_FIELDS, readBottlingEntries } from "../../domain/stageForms";
+import { statText } from "../../domain/styleFit";
+import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
+import { useJournal } from "../../hooks/useRecipes";
+import { FormEntries } from "../shared/FormFields";
+import { PrimingResult } from "../shared/PrimingResult";
+import { withRecipe } from "../shared/withRecipe";
+import { StagePage } from "./StagePage";
+
+const HINTS = { bottlingL: "What goes into the bottles, not what stays with the yeast." };
+
+const startingEntries = (recipe, readings) => ({
+  bottlingFG: recipe.session.bottlingFG ?? latestReading(readings)?.sg ?? null,
+  bottlingL: recipe.session.bottlingL ?? batchFigures(recipe).litres,
+  bottlingTempC: recipe.session.bottlingTempC ?? null,
+  co2Vol: recipe.session.co2Vol ?? recipe.guide?.co2Vol ?? DEFAULT_CO2_VOL,
+  sugarType: recipe.session.sugarType ?? "dextrose",
+});
+
+export const BottlingScreen = withRecipe(function Bottling({ recipe }) {
+  const { readings } = useJournal(recipe.id);
+  const { og } = batchFigures(recipe);
+  const read = useCallback((entries, typing) => readBottlingEntries(entries, typing, og), [og]);
+  const form = useEntryForm({ initial: startingEntries(recipe, readings), read });
+  const fg = useFormResult(form, ({ value }) => value.bottlingFG);
+
+  return (
+    <StagePage
+      recipe={recipe}
+      phase="bottling"
+      form={form}
+      save={(bottling) => saveBottling(recipe, bottling)}
+    >
+      <FormEntries stacked form={form} fields={BOTTLING_FIELDS} hints={HINTS} />
+      <PrimingResult
+        form={form}
+        facts={[["Actual ABV", fg && statText("abv", actualAbv(og, fg))]]}
+      />
+    </StagePage>
+  );
+});

@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { Text } from "react-native";
+import { ActionButton, IconAction } from "../../components/Buttons";
+import { Page, Section } from "../../components/Page";
+import { RecipeHeading, RecipeSheet } from "../../components/RecipeSheet";
+import { StyleBars } from "../../components/Stats";
+import { METHODS, PHASES, STATUSES } from "../../constants/labels";
+import { builtInRecipeOf, styleOf } from "../../context/catalogue";
+import { duplicateRecipe } from "../../context/recipes";
+import { sendRecord } from "../../context/sendRecord";
+import { useUnits } from "../../context/settings";
+import { batchDate, batchFigures } from "../../domain/batch";
+import { isTargetReached } from "../../domain/fermentation";
+import { dotted } from "../../domain/lineText";
+import { nextPhase } from "../../domain/recipe";
+import { useOpenPhase } from "../../hooks/useOpenPhase";
+import { useJournal } from "../../hooks/useRecipes";
+import { useRuns } from "../../hooks/useRuns";
+import { useTask } from "../../hooks/useTask";
+import { type } from "../../theme";
+import { dateText } from "../../utils/dates";
+import { PhaseNotes } from "../shared/PhaseNotes";
+import { confirmAndDelete } from "../shared/recipeActions";
+import { SaveFooter } from "../shared/SaveFooter";
+import { withRecipe } from "../shared/withRecipe";
+import { BatchFigures } from "./BatchFigures";
+import { PhaseRecords } from "./PhaseRecords";
+
+function useNextPhase(recipe, { readings }) {
+  const timer = useRuns().findLast(
+    (run) => run.recipeId === recipe.id && recipe.status === "brewing",
+  );
+  const isFermented = isTargetReached(readings, batchFigures(recipe).predictedFg);
+  return timer?.kind ?? nextPhase(recipe, { isFermented });
+}
+
+export const OverviewScreen = withRecipe(function Overview({ recipe, navigation }) {
+  const journal = useJournal(recipe.id);
+  const [units, setUnits] = useState(useUnits());
+  const openPhase = useOpenPhase(recipe.id);
+  const next = useNextPhase(recipe, journal);
+  const mail = useTask("The record could not be shared.");
+  const copy = useTask("The recipe could not be copied.");
+  const batch = batchFigures(recipe);
+  const beerStyle = styleOf(recipe.styleId);
+  const source = recipe.sourceBuiltInId && builtInRecipeOf(recipe.sourceBuiltInId);
+
+  const duplicate = () =>
+    copy.run(async () => navigation.replace("Editor", { recipeId: await duplicateRecipe(recipe) }));
+  const email = () => mail.run(() => sendRecord({ recipe, journal, units }));
+  const remove = async () => (await confirmAndDelete(recipe)) && navigation.goBack();
+
+  return (
+    <Page
+      title="Overview"
+      actions={
+        <>
+          <IconAction icon="content-copy" label="Duplicate recipe" onPress={duplicate} />
+          <IconAction icon="edit" label="Edit recipe" onPress={() => openPhase("recipe")} />
+        </>
+      }
+      footer={
+        <SaveFooter
+          failure={mail.failure ?? copy.failure}
+          buttons={[
+            { label: "Email", icon: "mail-outline", onPress: email },
+            next
+              ? { label: `Next: ${PHASES[next]}`, onPress: () => openPhase(next) }
+              : { label: "Brew again", onPress: duplicate },
+          ]}
+        />
+      }
+    >
+      <RecipeHeading
+        name={recipe.name}
+        subtitle={dotted(beerStyle?.name, dateText(batchDate(recipe)))}
+        srm={batch.srm}
+        pills={[METHODS[recipe.method], STATUSES[recipe.status]]}
+        units={units}
+        onChangeUnits={setUnits}
+      />
+      {source ? (
+        <Text style={type.hint}>{`From the built-in ${source.name}: ${recipe.guide.summary}`}</Text>
+      ) : null}
+      <BatchFigures recipe={recipe} />
+      {beerStyle ? <StyleBars stats={batch} beerStyle={beerStyle} /> : null}
+      <Section title="Stages">
+        <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
+      </Section>
+      <RecipeSheet recipe={recipe} units={units} />
+      <PhaseNotes recipeId={recipe.id} phase="recipe" />
+      <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
+    </Page>
+  );
+});

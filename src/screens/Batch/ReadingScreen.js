@@ -1,0 +1,51 @@
+import { DateTimeField } from "../../components/DateTimeField";
+import { Page } from "../../components/Page";
+import { nowIso } from "../../context/clock";
+import { deleteReading, saveReading } from "../../context/journal";
+import { confirm } from "../../context/messages";
+import { READING_FIELDS, readReadingEntries } from "../../domain/stageForms";
+import { useEntryForm } from "../../hooks/useEntryForm";
+import { useFormSave } from "../../hooks/useFormSave";
+import { useJournal } from "../../hooks/useRecipes";
+import { FormControl, FormEntries } from "../shared/FormFields";
+import { SaveFooter } from "../shared/SaveFooter";
+import { withRecipe } from "../shared/withRecipe";
+
+const read = (entries, typing) => readReadingEntries(entries, typing, Date.now());
+
+export const ReadingScreen = withRecipe(function Reading({ recipe, navigation, route }) {
+  const { readingId } = route.params;
+  const stored = useJournal(recipe.id).readings.find(({ id }) => id === readingId);
+  const form = useEntryForm({
+    initial: () => stored ?? { takenAt: nowIso(), sg: null, tempC: null },
+    read,
+  });
+  const { submit, finish, failure } = useFormSave(form, (reading) =>
+    saveReading(recipe.id, reading),
+  );
+  const leave = () => navigation.goBack();
+
+  async function remove() {
+    const isSure = await confirm({ title: "Delete this reading?", action: "Delete" });
+    if (isSure) await finish(() => deleteReading(recipe.id, readingId), leave);
+  }
+
+  return (
+    <Page
+      title={readingId ? "Edit reading" : "New reading"}
+      subtitle={recipe.name}
+      footer={
+        <SaveFooter
+          failure={failure}
+          buttons={[
+            readingId && { mode: "danger", label: "Delete reading", onPress: remove },
+            { label: "Save", onPress: () => submit(leave) },
+          ]}
+        />
+      }
+    >
+      <FormEntries form={form} fields={READING_FIELDS} />
+      <FormControl form={form} name="takenAt" as={DateTimeField} label="Taken" />
+    </Page>
+  );
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActionButton } from "../../components/Buttons";
+import { Section } from "../../components/Page";
+import { notify } from "../../context/messages";
+import { MAX_LINES } from "../../domain/fields";
+import { useItemIds } from "./editList";
+import { LineCard } from "./LineCard";
+
+/** The lines that `isShown`, and a way to add one of `types`. */
+export function LineSection({ form, title, types, isShown, addLabel }) {
+  const navigation = useNavigation();
+  const ids = useItemIds(form, "lines", isShown);
+
+  function add() {
+    const isFull = Object.keys(form.api.state.values.lines).length >= MAX_LINES;
+    if (isFull) notify(`A recipe can have up to ${MAX_LINES} ingredients.`);
+    else navigation.navigate("PickIngredient", { types });
+  }
+
+  return (
+    <Section title={title}>
+      {ids.map((id) => (
+        <LineCard key={id} form={form} id={id} />
+      ))}
+      <ActionButton mode="outlined" icon="add" label={addLabel} onPress={add} />
+    </Section>
+  );
+}

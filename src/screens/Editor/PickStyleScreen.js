@@ -1,0 +1,54 @@
+import { useMemo, useState } from "react";
+import { Text } from "react-native";
+import { BeerGlass } from "../../components/BeerGlass";
+import { ListRow, MenuRow } from "../../components/ListRow";
+import { Screen } from "../../components/Page";
+import { ResultList } from "../../components/ResultList";
+import { SearchBar } from "../../components/TitleBar";
+import { beerStyles } from "../../context/catalogue";
+import { styleTerms } from "../../domain/librarySearch";
+import { dotted } from "../../domain/lineText";
+import { styleRangeText } from "../../domain/styleFit";
+import { type } from "../../theme";
+import { perObject } from "../../utils/objects";
+import { rankedMatches, searchableText } from "../../utils/textSearch";
+import { NoMatches } from "../shared/NoMatches";
+import { returnToEditor } from "./usePicks";
+
+const tiersOf = perObject((style) => [searchableText(styleTerms(style))]);
+
+export function PickStyleScreen({ navigation, route }) {
+  const [query, setQuery] = useState("");
+  const matches = useMemo(() => rankedMatches(beerStyles, query, tiersOf), [query]);
+  const choose = (styleId) => returnToEditor(navigation, route, { styleId });
+
+  return (
+    <Screen>
+      <SearchBar label="Search styles" query={query} onChangeQuery={setQuery} />
+      <ResultList
+        search={query}
+        data={matches}
+        ListHeaderComponent={
+          query ? null : (
+            <MenuRow
+              icon="block"
+              title="No style"
+              subtitle="Brew without a reference"
+              onPress={() => choose(null)}
+            />
+          )
+        }
+        ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
+        renderItem={({ item: style }) => (
+          <ListRow
+            thumbnail={<BeerGlass srm={(style.srmMin + style.srmMax) / 2} />}
+            title={style.name}
+            subtitle={dotted(styleRangeText(style, "abv"), `${styleRangeText(style, "ibu")} IBU`)}
+            aside={<Text style={type.small}>{style.code}</Text>}
+            onPress={() => choose(style.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { useRef, useState } from "react";
+import { Text } from "react-native";
+import { Notice } from "../../components/Notices";
+import { FullWidth, Page, Section } from "../../components/Page";
+import { RecipeHeading, RecipeSheet } from "../../components/RecipeSheet";
+import { StyleBars } from "../../components/Stats";
+import { DIFFICULTIES, FERMENTATION_TYPES, METHODS } from "../../constants/labels";
+import { builtInRecipeOf, builtInRecipes } from "../../context/catalogue";
+import { addRecipe } from "../../context/recipes";
+import { useUnits } from "../../context/settings";
+import { useRecipe } from "../../hooks/useRecipes";
+import { useTask } from "../../hooks/useTask";
+import { type } from "../../theme";
+import { SaveFooter } from "../shared/SaveFooter";
+import { LibraryRow } from "./LibraryRow";
+
+/** `copyId` is the copy made on this visit, by either button. */
+function AddFooter({ recipe, copyId, units, navigation }) {
+  const { run, failure } = useTask("The recipe could not be added.");
+  const copy = useRecipe(copyId);
+  const added = useRef(null);
+
+  // Until the button has changed, a second tap gets the first tap's copy.
+  async function add() {
+    added.current ??= await addRecipe(recipe);
+    navigation.setParams({ copyId: added.current });
+  }
+  function open() {
+    added.current = null;
+    navigation.navigate("Overview", { recipeId: copyId });
+  }
+
+  return (
+    <>
+      <Notice tone="good" text={copy && "Added to your recipes."} />
+      <SaveFooter
+        failure={failure}
+        buttons={[
+          {
+            label: "Fit to my batch",
+            onPress: () => navigation.navigate("Fit", { builtInId: recipe.id, units }),
+          },
+          copy
+            ? { label: "Open my copy", onPress: open }
+            : { label: "Add to my recipes", onPress: () => run(add) },
+        ]}
+      />
+    </>
+  );
+}
+
+function SameStyle({ recipe, navigation }) {
+  const others = builtInRecipes().filter(
+    (other) => other.style === recipe.style && other !== recipe,
+  );
+  if (others.length === 0) return null;
+  const open = (builtInId) => navigation.push("BuiltIn", { builtInId });
+  return (
+    <Section title="More in this style">
+      <FullWidth>
+        {others.map((other) => (
+          <LibraryRow key={other.id} recipe={other} onOpen={open} />
+        ))}
+      </FullWidth>
+    </Section>
+  );
+}
+
+export function BuiltInScreen({ navigation, route }) {
+  const { builtInId, copyId } = route.params;
+  const recipe = builtInRecipeOf(builtInId);
+  const { name, method, style, stats, guide } = recipe;
+  const [units, setUnits] = useState(useUnits());
+
+  return (
+    <Page
+      title="Built-in recipe"
+      footer={<AddFooter recipe={recipe} copyId={copyId} units={units} navigation={navigation} />}
+    >
+      <RecipeHeading
+        name={name}
+        subtitle={`${style.name} (${style.code})`}
+        srm={stats.srm}
+        pills={[
+          METHODS[method],
+          FERMENTATION_TYPES[guide.fermentationType],
+          DIFFICULTIES[guide.difficulty],
+        ]}
+        units={units}
+        onChangeUnits={setUnits}
+      />
+      <Text style={type.body}>{guide.summary}</Text>
+      <Section title="Against the style">
+        <StyleBars stats={stats} beerStyle={style} />
+        <Text style={type.small}>Built-in recipes are calculated to style, not test-brewed.</Text>
+      </Section>
+      <RecipeSheet recipe={recipe} units={units} />
+      <SameStyle recipe={recipe} navigation={navigation} />
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { Text } from "react-native";
+import { builtInRecipeOf } from "../../context/catalogue";
+import { addRecipe } from "../../context/recipes";
+import { useSettings } from "../../context/settings";
+import { FIELDS } from "../../domain/fields";
+import { readerOf } from "../../domain/readField";
+import { fitRecipe } from "../../domain/scaling";
+import { useEntryForm } from "../../hooks/useEntryForm";
+import { useFormSave } from "../../hooks/useFormSave";
+import { type } from "../../theme";
+import { pick } from "../../utils/objects";
+import { FormEntries } from "../shared/FormFields";
+import { PreviewPage } from "../shared/PreviewPage";
+import { SaveFooter } from "../shared/SaveFooter";
+
+const MASH_FIELDS = pick(FIELDS, ["batchL", "efficiencyPct"]);
+const VOLUME_FIELD = pick(FIELDS, ["batchL"]);
+
+const read = readerOf(MASH_FIELDS);
+
+export function FitScreen({ navigation, route }) {
+  const { builtInId, units } = route.params;
+  const recipe = builtInRecipeOf(builtInId);
+  // Steeped grain is there for colour and flavour, which a mash tun's efficiency does not change.
+  const isMashed = recipe.method === "allGrain";
+  const defaultEffPct = useSettings((settings) => settings.defaultEffPct);
+  const initial = {
+    batchL: recipe.batchL,
+    efficiencyPct: isMashed ? defaultEffPct : recipe.efficiencyPct,
+  };
+  const form = useEntryForm({ initial, read, units });
+  const fit = (batch) => fitRecipe(recipe, batch);
+  const { submit, failure } = useFormSave(form, (batch) => addRecipe(fit(batch)), {
+    isGuarded: false,
+  });
+  const add = () => submit((copyId) => navigation.popTo("BuiltIn", { builtInId, copyId }));
+
+  return (
+    <PreviewPage
+      title="Fit to my batch"
+      subtitle={recipe.name}
+      form={form}
+      resize={fit}
+      footer={
+        <SaveFooter failure={failure} buttons={[{ label: "Add to my recipes", onPress: add }]} />
+      }
+    >
+      <FormEntries form={form} fields={isMashed ? MASH_FIELDS : VOLUME_FIELD} />
+      <Text style={type.hint}>
+        {isMashed
+          ? "Everything scales with the volume, and the grain also makes up for your efficiency."
+          : "Everything scales with the volume. With no mash, your efficiency does not come into it."}
+      </Text>
+    </PreviewPage>
+  );
+}

@@ -1,0 +1,95 @@
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet, Text } from "react-native";
+import { IconAction } from "../../components/Buttons";
+import { Screen } from "../../components/Page";
+import { ResultList } from "../../components/ResultList";
+import { SearchBar } from "../../components/TitleBar";
+import { builtInRecipes } from "../../context/catalogue";
+import { FILTERS, searchLibrary } from "../../domain/librarySearch";
+import { dotted } from "../../domain/lineText";
+import { useRecipes } from "../../hooks/useRecipes";
+import { colors, gutter, type } from "../../theme";
+import { counted } from "../../utils/numbers";
+import { NoMatches } from "../shared/NoMatches";
+import { FilterPills, LibraryFilters } from "./LibraryFilters";
+import { LibraryRow } from "./LibraryRow";
+
+const chosenLabels = (chosen) =>
+  Object.entries(chosen).flatMap(([filter, options]) =>
+    options.map((option) => FILTERS[filter].options[option]),
+  );
+
+export function LibraryScreen({ navigation, route }) {
+  const method = route.params?.method;
+  const [search, setSearch] = useState({
+    query: "",
+    sort: "match",
+    chosen: method ? { method: [method] } : {},
+  });
+  const [isFiltering, setFiltering] = useState(false);
+  const change = (changes) => setSearch((before) => ({ ...before, ...changes }));
+  const matches = useMemo(() => searchLibrary(builtInRecipes(), search), [search]);
+  const mine = useRecipes();
+  const added = useMemo(() => new Set(mine.map((recipe) => recipe.sourceBuiltInId)), [mine]);
+  const open = useCallback(
+    (builtInId) => navigation.navigate("BuiltIn", { builtInId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <LibraryRow recipe={item} isAdded={added.has(item.id)} onOpen={open} />,
+    [added, open],
+  );
+  const labels = chosenLabels(search.chosen);
+  const isFiltered = labels.length > 0;
+
+  return (
+    <Screen>
+      <SearchBar
+        label="Style, name or ingredient"
+        query={search.query}
+        onChangeQuery={(query) => change({ query })}
+        actions={
+          <IconAction
+            icon="filter-list"
+            size={28}
+            label="Filter and sort"
+            color={isFiltered ? colors.primary : colors.text}
+            onPress={() => setFiltering(true)}
+          />
+        }
+      />
+      <FilterPills inStrip filter="family" search={search} onChange={change} />
+      <Text aria-live="polite" numberOfLines={2} style={[type.small, styles.count]}>
+        {dotted(counted(matches.length, "built-in recipe"), ...labels)}
+      </Text>
+      <ResultList
+        search={search}
+        data={matches}
+        renderItem={renderRow}
+        ListEmptyComponent={
+          isFiltered ? (
+            <NoMatches
+              text="The filters may be hiding it."
+              label="Clear filters"
+              onReset={() => change({ chosen: {} })}
+            />
+          ) : (
+            <NoMatches onReset={() => change({ query: "" })} />
+          )
+        }
+      />
+      {isFiltering ? (
+        <LibraryFilters
+          search={search}
+          onChange={change}
+          count={matches.length}
+          onClose={() => setFiltering(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: gutter.header, paddingVertical: 4 },
+});

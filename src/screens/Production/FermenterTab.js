@@ -1,0 +1,48 @@
+import { ActionButton } from "../../components/Buttons";
+import { Results } from "../../components/Facts";
+import { batchFigures, fermenterVolumes } from "../../domain/batch";
+import { statText } from "../../domain/styleFit";
+import { LinesInUse } from "./LinesInUse";
+import { SessionField, useResultText } from "./SessionField";
+
+export function FermenterTab({ recipe, onEdit }) {
+  const { wortL, waterAddedL } = fermenterVolumes(recipe);
+  const { litres, dilutedOg, ibu } = batchFigures(recipe);
+  const show = useResultText(recipe, ["wortL", "waterAddedL"]);
+  const hasDryHops = recipe.lines.some((line) => line.use === "dryHop");
+  return (
+    <>
+      <LinesInUse
+        recipe={recipe}
+        title="Into the fermenter"
+        isShown={({ use, type }) => use === "fermenter" && type !== "yeast"}
+      />
+      <SessionField
+        recipe={recipe}
+        name="wortL"
+        inUse={wortL}
+        hint="All of the wort, with whatever stays behind with the hops."
+      />
+      <SessionField recipe={recipe} name="waterAddedL" inUse={waterAddedL} />
+      <Results
+        facts={[
+          ["Volume", show(litres, "volume")],
+          ["Diluted OG", show(dilutedOg, "gravity")],
+          ["IBU", show(statText("ibu", ibu))],
+        ]}
+      />
+      <SessionField
+        recipe={recipe}
+        name="measuredOG"
+        hint="Optional. Taken with everything mixed in, it replaces the diluted OG."
+      />
+      <LinesInUse recipe={recipe} title="Dry hops" isShown={({ use }) => use === "dryHop"} />
+      <ActionButton
+        mode="outlined"
+        icon="eco"
+        label={hasDryHops ? "Edit dry hops" : "Add dry hops"}
+        onPress={() => onEdit("dryHops")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { ActionButton } from "../../components/Buttons";
+import { Toggle } from "../../components/Toggle";
+import { reportFailure } from "../../context/messages";
+import { useSettings } from "../../context/settings";
+import { chooseWaitBetweenSteps } from "../../context/timers";
+import { LinesInUse } from "./LinesInUse";
+import { RecipeTimer } from "./RecipeTimer";
+
+export function MashTab({ recipe, onEdit }) {
+  const isWaiting = useSettings((settings) => settings.waitBetweenSteps);
+  return (
+    <>
+      <RecipeTimer recipe={recipe} kind="mash" />
+      <ActionButton
+        mode="outlined"
+        icon="edit"
+        label="Edit steps"
+        onPress={() => onEdit("mashSteps")}
+      />
+      <Toggle
+        label="Wait between steps"
+        hint="Holds each next step until you reach its temperature and tap."
+        isOn={isWaiting}
+        onChange={(isOn) =>
+          chooseWaitBetweenSteps(isOn).catch(reportFailure("That could not be saved."))
+        }
+      />
+      <LinesInUse recipe={recipe} title="In the mash" isShown={({ use }) => use === "mash"} />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useMemo, useState } from "react";
+import { BeerGlass } from "../../components/BeerGlass";
+import { ActionButton, AddButton } from "../../components/Buttons";
+import { MenuRow } from "../../components/ListRow";
+import { EmptyState } from "../../components/Notices";
+import { Screen } from "../../components/Page";
+import { ResultList } from "../../components/ResultList";
+import { SearchBar, TitleBar } from "../../components/TitleBar";
+import { useRecipes } from "../../hooks/useRecipes";
+import { useRecipeSearch } from "../../hooks/useRecipeSearch";
+import { layout } from "../../theme";
+import { NoMatches } from "../shared/NoMatches";
+import { RecipeRow } from "./RecipeRow";
+
+const WORDS = {
+  Recipes: {
+    search: "Search my recipes",
+    emptyTitle: "No recipes yet",
+    emptyText: "Start from a built-in recipe and make it your own, or design one from scratch.",
+    create: "Create recipe",
+    add: "New recipe",
+    browse: "Browse built-in recipes",
+    browseHint: "All-grain, extract and kit, by style",
+  },
+  Kit: {
+    search: "Search my kits",
+    emptyTitle: "No kits yet",
+    emptyText: "A kit is the easiest way to a first beer. Each screen explains what to do.",
+    create: "Create kit recipe",
+    add: "New kit recipe",
+    browse: "Browse built-in kits",
+    browseHint: "A can and a few extras, guided step by step",
+  },
+};
+
+/** The Recipes tab, and the Kit tab, which is the same list for one method. */
+export function RecipesScreen({ navigation, route }) {
+  const words = WORDS[route.name];
+  const method = route.name === "Kit" ? "kit" : undefined;
+  const [query, setQuery] = useState("");
+  const all = useRecipes();
+  const recipes = useMemo(
+    () => all.filter((recipe) => !method || recipe.method === method),
+    [all, method],
+  );
+  const matches = useRecipeSearch(recipes, query);
+  const create = () => navigation.navigate("Editor", { method });
+  const browse = () => navigation.navigate("Library", { method });
+
+  return (
+    <Screen isHome>
+      {recipes.length === 0 ? (
+        <>
+          <TitleBar isHome title={route.name} />
+          <EmptyState
+            picture={<BeerGlass srm={6} size={110} />}
+            title={words.emptyTitle}
+            text={words.emptyText}
+          >
+            <ActionButton label={words.browse} onPress={browse} />
+            <ActionButton mode="outlined" label={words.create} onPress={create} />
+          </EmptyState>
+        </>
+      ) : (
+        <>
+          <SearchBar isHome label={words.search} query={query} onChangeQuery={setQuery} />
+          <MenuRow
+            icon="menu-book"
+            title={words.browse}
+            subtitle={words.browseHint}
+            onPress={browse}
+          />
+          <ResultList
+            search={query}
+            data={matches}
+            renderItem={({ item }) => <RecipeRow recipe={item} navigation={navigation} />}
+            ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
+            contentContainerStyle={layout.aboveAddButton}
+          />
+        </>
+      )}
+      <AddButton label={words.add} onPress={create} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { ask } from "../../context/messages";
+import { addRecipe, saveScaled } from "../../context/recipes";
+import { FIELDS } from "../../domain/fields";
+import { readerOf } from "../../domain/readField";
+import { hasMeasurements, nameWithSuffix } from "../../domain/recipe";
+import { scaleRecipe } from "../../domain/scaling";
+import { quantityText } from "../../domain/units";
+import { useEntryForm } from "../../hooks/useEntryForm";
+import { useFormSave } from "../../hooks/useFormSave";
+import { useJournal } from "../../hooks/useRecipes";
+import { FormEntries } from "../shared/FormFields";
+import { PreviewPage } from "../shared/PreviewPage";
+import { SaveFooter } from "../shared/SaveFooter";
+import { withRecipe } from "../shared/withRecipe";
+
+const SCALE_FIELDS = { batchL: FIELDS.newBatchL };
+const read = readerOf(SCALE_FIELDS);
+
+const OVERWRITE_QUESTION = {
+  title: "This batch has measurements",
+  message:
+    "They are not scaled, so they would no longer match the recipe. A copy keeps this batch's record whole.",
+  actions: { cancel: "Cancel", overwrite: "Overwrite anyway", copy: "Save a copy" },
+};
+
+export const ScaleScreen = withRecipe(function Scale({ recipe, navigation }) {
+  const { readings } = useJournal(recipe.id);
+  const form = useEntryForm({ initial: { batchL: recipe.batchL }, read });
+  const scale = ({ batchL }) => scaleRecipe(recipe, batchL);
+
+  function saveCopy(size) {
+    const name = nameWithSuffix(recipe.name, quantityText(size.batchL, "volume", form.units));
+    return addRecipe({ ...scale(size), name });
+  }
+  const { submit, failure } = useFormSave(form, saveCopy, { isGuarded: false });
+  const leave = (recipeId = recipe.id) => navigation.replace("Overview", { recipeId });
+
+  async function overwrite() {
+    const answer = hasMeasurements(recipe, readings) ? await ask(OVERWRITE_QUESTION) : "overwrite";
+    if (answer === "overwrite") await submit(leave, (size) => saveScaled(scale(size)));
+    if (answer === "copy") await submit(leave);
+  }
+
+  return (
+    <PreviewPage
+      title="Scale recipe"
+      subtitle={recipe.name}
+      form={form}
+      resize={scale}
+      footer={
+        <SaveFooter
+          failure={failure}
+          buttons={[
+            { label: "Overwrite", onPress: overwrite },
+            { label: "Save as a copy", onPress: () => submit(leave) },
+          ]}
+        />
+      }
+    >
+      <FormEntries
+        form={form}
+        fields={SCALE_FIELDS}
+        hints={{ batchL: `Now ${quantityText(recipe.batchL, "volume", form.units)}.` }}
+      />
+    </PreviewPage>
+  );
+});

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { BeerGlass } from "../../components/BeerGlass";
+import { ListRow } from "../../components/ListRow";
+import { EmptyState } from "../../components/Notices";
+import { Screen } from "../../components/Page";
+import { ResultList } from "../../components/ResultList";
+import { SearchBar } from "../../components/TitleBar";
+import { STATUSES } from "../../constants/labels";
+import { useUnits } from "../../context/settings";
+import { batchFigures } from "../../domain/batch";
+import { dotted } from "../../domain/lineText";
+import { quantityText } from "../../domain/units";
+import { useRecipes } from "../../hooks/useRecipes";
+import { useRecipeSearch } from "../../hooks/useRecipeSearch";
+import { NoMatches } from "../shared/NoMatches";
+
+export function ScaleTool({ navigation }) {
+  const units = useUnits();
+  const [query, setQuery] = useState("");
+  const recipes = useRecipes();
+  const matches = useRecipeSearch(recipes, query);
+  return (
+    <Screen>
+      <SearchBar label="Choose a recipe to scale" query={query} onChangeQuery={setQuery} />
+      <ResultList
+        search={query}
+        data={matches}
+        ListEmptyComponent={
+          recipes.length > 0 ? (
+            <NoMatches onReset={() => setQuery("")} />
+          ) : (
+            <EmptyState title="No recipes to scale" text="Add one on the Recipes tab first." />
+          )
+        }
+        renderItem={({ item: recipe }) => (
+          <ListRow
+            thumbnail={<BeerGlass srm={batchFigures(recipe).srm} />}
+            title={recipe.name}
+            subtitle={dotted(quantityText(recipe.batchL, "volume", units), STATUSES[recipe.status])}
+            onPress={() => navigation.navigate("Scale", { recipeId: recipe.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { ActionButton } from "../../components/Buttons";
+import { Notice } from "../../components/Notices";
+import { Page } from "../../components/Page";
+import { startFreeTimer } from "../../context/timers";
+import { FIELDS } from "../../domain/fields";
+import { readerOf } from "../../domain/readField";
+import { useEntryForm } from "../../hooks/useEntryForm";
+import { useRuns } from "../../hooks/useRuns";
+import { useTask } from "../../hooks/useTask";
+import { AlertNotice } from "../shared/AlertNotice";
+import { FormEntries } from "../shared/FormFields";
+import { RunPanel } from "../shared/RunPanel";
+
+const TIMER_FIELDS = { minutes: FIELDS.timerMinutes, label: FIELDS.name };
+const read = readerOf(TIMER_FIELDS);
+
+export function TimerTool() {
+  const runs = useRuns().filter((run) => run.kind === "free");
+  const form = useEntryForm({ initial: { minutes: null, label: "Timer" }, read });
+  const task = useTask("The timer could not be started.");
+  const onValid = (timer) =>
+    task.run(async () => {
+      await startFreeTimer(timer);
+      form.api.reset();
+    });
+
+  return (
+    <Page title="Timer">
+      <FormEntries form={form} fields={TIMER_FIELDS} />
+      <ActionButton
+        icon="play-arrow"
+        label="Start timer"
+        onPress={() => form.api.handleSubmit({ onValid })}
+      />
+      <Notice tone="error" text={task.failure} />
+      {runs.map((run) => (
+        <RunPanel key={run.id} run={run} />
+      ))}
+      {runs.length > 0 && <AlertNotice />}
+    </Page>
+  );
+}

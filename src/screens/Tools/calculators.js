@@ -1,0 +1,77 @@
+import { Results } from "../../components/Facts";
+import { Page } from "../../components/Page";
+import { actualAbv } from "../../domain/batch";
+import { dilute } from "../../domain/dilution";
+import { FIELDS } from "../../domain/fields";
+import { apparentAttenuationPct } from "../../domain/gravity";
+import { correctedGravity, DEFAULT_CALIBRATION_C } from "../../domain/hydrometer";
+import { DEFAULT_CO2_VOL } from "../../domain/priming";
+import { hasErrors, readerOf } from "../../domain/readField";
+import { GRAVITY_FIELDS, PRIMING_FIELDS, readGravityDrop } from "../../domain/stageForms";
+import { statText } from "../../domain/styleFit";
+import { quantityText } from "../../domain/units";
+import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
+import { roundTo } from "../../utils/numbers";
+import { FormEntries } from "../shared/FormFields";
+import { PrimingResult } from "../shared/PrimingResult";
+
+/** A screen of fields under `results`, which maps labels to `(value, units) => text`. */
+function calculator({ title, fields, initial = {}, read = readerOf(fields), results }) {
+  return function Calculator() {
+    const form = useEntryForm({ initial, read });
+    const { value, errors } = useFormResult(form);
+    const facts = Object.entries(results).map(([label, text]) => [
+      label,
+      !hasErrors(errors) && text(value, form.units),
+    ]);
+    return (
+      <Page title={title}>
+        <Results facts={facts} />
+        <FormEntries stacked form={form} fields={fields} />
+      </Page>
+    );
+  };
+}
+
+export const HydrometerTool = calculator({
+  title: "Hydrometer",
+  fields: { sg: FIELDS.sg, tempC: FIELDS.sampleC, calibrationC: FIELDS.calibrationC },
+  initial: { calibrationC: DEFAULT_CALIBRATION_C },
+  results: { "Corrected gravity": (sample) => statText("og", correctedGravity(sample)) },
+});
+
+export const DilutionTool = calculator({
+  title: "Dilution",
+  fields: { litres: FIELDS.wortVolume, og: FIELDS.sg, waterL: FIELDS.water, ibu: FIELDS.ibu },
+  results: {
+    "New volume": (wort, units) => quantityText(dilute(wort).litres, "volume", units),
+    "New gravity": (wort) => statText("og", dilute(wort).og),
+    "New IBU": (wort) => statText("ibu", dilute(wort).ibu),
+  },
+});
+
+export const AlcoholTool = calculator({
+  title: "Alcohol",
+  fields: GRAVITY_FIELDS,
+  read: readGravityDrop,
+  results: {
+    ABV: ({ og, fg }) => `${roundTo(actualAbv(og, fg), 2).toFixed(2)}%`,
+    "Apparent attenuation": ({ og, fg }, units) =>
+      og > 1 && quantityText(apparentAttenuationPct(og, fg), "percent", units),
+  },
+});
+
+const readPriming = readerOf(PRIMING_FIELDS);
+
+export function CarbonationTool() {
+  const form = useEntryForm({
+    initial: { co2Vol: DEFAULT_CO2_VOL, sugarType: "dextrose" },
+    read: readPriming,
+  });
+  return (
+    <Page title="Carbonation">
+      <FormEntries stacked form={form} fields={PRIMING_FIELDS} />
+      <PrimingResult form={form} />
+    </Page>
+  );
+}

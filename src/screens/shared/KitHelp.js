@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { Collapsible } from "../../components/Collapsible";
+import { Bullets } from "../../components/Facts";
+import { Touchable } from "../../components/Touchable";
+import { KIT_GUIDE, KIT_STEPS } from "../../constants/kitGuide";
+import { useOpenPhase } from "../../hooks/useOpenPhase";
+import { colors, type } from "../../theme";
+
+const STEPS = Object.keys(KIT_STEPS);
+
+function StepIndicator({ phase, onSelect }) {
+  const current = STEPS.indexOf(phase);
+  return (
+    <View>
+      <View style={styles.steps}>
+        {STEPS.map((step, index) => (
+          <Touchable
+            key={step}
+            aria-label={`Step ${index + 1}, ${KIT_STEPS[step]}`}
+            aria-current={index === current ? "step" : undefined}
+            onPress={() => index !== current && onSelect(step)}
+            style={styles.step}
+          >
+            <View style={[styles.link, index <= current && styles.reached]} />
+            <View
+              style={[
+                styles.dot,
+                index <= current && styles.reached,
+                index === current && styles.current,
+              ]}
+            >
+              <Text style={[type.label, index === current && styles.currentText]}>{index + 1}</Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      <Text style={[type.hint, type.centred]}>
+        {current < 0
+          ? "Not needed for most kits"
+          : `Step ${current + 1} of ${STEPS.length}: ${KIT_STEPS[phase]}`}
+      </Text>
+    </View>
+  );
+}
+
+/** The step indicator and the guide that a kit recipe has on every screen. */
+export function KitHelp({ recipe, phase, onSelect }) {
+  const [isOpen, setOpen] = useState(true);
+  const openPhase = useOpenPhase(recipe.id);
+  if (recipe.method !== "kit") return null;
+  return (
+    <>
+      <StepIndicator phase={phase} onSelect={onSelect ?? openPhase} />
+      <Collapsible title="Guide" isOpen={isOpen} onToggle={() => setOpen(!isOpen)}>
+        <Bullets texts={KIT_GUIDE[phase]} />
+      </Collapsible>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: "row" },
+  step: { flex: 1, alignItems: "center" },
+  link: { position: "absolute", left: 0, right: 0, height: 3, backgroundColor: colors.divider },
+  dot: {
+    minWidth: 28,
+    minHeight: 28,
+    borderRadius: 14,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.divider,
+  },
+  reached: { backgroundColor: colors.skyBlue },
+  current: { backgroundColor: colors.primary },
+  currentText: { color: colors.page },
+});

@@ -1,0 +1,27 @@
+import { Results } from "../../components/Facts";
+import { Notice } from "../../components/Notices";
+import { Choice } from "../../components/Pills";
+import { SUGAR_TYPES } from "../../constants/labels";
+import { bottlingSugarGrams, SAFE_CO2_VOL } from "../../domain/priming";
+import { gramsText } from "../../domain/units";
+import { useFormResult } from "../../hooks/useEntryForm";
+import { FormControl } from "./FormFields";
+
+/** The choice of sugar and how much of it, for a form with the bottling fields. */
+export function PrimingResult({ form, facts = [] }) {
+  const { value } = useFormResult(form);
+  const isComplete = ![value.bottlingL, value.bottlingTempC, value.co2Vol].includes(null);
+  const sugar = isComplete && gramsText(bottlingSugarGrams(value), form.units);
+  return (
+    <>
+      <FormControl form={form} name="sugarType" as={Choice} label="Sugar" options={SUGAR_TYPES} />
+      <Results facts={[...facts, ["Priming sugar", sugar]]} />
+      {value.co2Vol > SAFE_CO2_VOL && (
+        <Notice
+          tone="warning"
+          text={`Ordinary bottles can burst above ${SAFE_CO2_VOL} volumes. Use heavy ones, or a keg.`}
+        />
+      )}
+    </>
+  );
+}
