@@ -50,7 +50,7 @@ export const layout = StyleSheet.create({
   stack: { gap: 8 },
   /** Fields side by side, as many as fit. */
   columns: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  column: { flexGrow: 1, flexBasis: 104 },
+  column: { flexGrow: 1, flexBasis: 112 },
   card: {
     gap: 8,
     padding: gutter.row,

@@ -68,7 +68,7 @@ export function describeLines(recipe, units) {
     detail: dotted(
       timingText(line, recipe),
       figuresText(line),
-      contributions[line.index],
+      line.use !== "dryHop" && contributions[line.index],
       packagingText(line),
     ),
   });

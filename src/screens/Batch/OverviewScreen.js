@@ -42,6 +42,8 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
   const mail = useTask("The record could not be shared.");
   const copy = useTask("The recipe could not be copied.");
   const batch = batchFigures(recipe);
+  // Before brewing the recipe matters most, and after that the record.
+  const isDraft = recipe.status === "draft";
   const beerStyle = styleOf(recipe.styleId);
   const source = recipe.sourceBuiltInId && builtInRecipeOf(recipe.sourceBuiltInId);
 
@@ -84,10 +86,11 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
       ) : null}
       <BatchFigures recipe={recipe} />
       {beerStyle ? <StyleBars stats={batch} beerStyle={beerStyle} /> : null}
+      {isDraft ? <RecipeSheet recipe={recipe} units={units} /> : null}
       <Section title="Stages">
         <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
       </Section>
-      <RecipeSheet recipe={recipe} units={units} />
+      {isDraft ? null : <RecipeSheet recipe={recipe} units={units} />}
       <PhaseNotes recipeId={recipe.id} phase="recipe" />
       <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
     </Page>

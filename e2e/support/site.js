@@ -1,0 +1,16 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import serve from "serve-handler";
+
+/** Serves an exported web build on a free port of this machine. */
+export async function serveSite(folder = "dist") {
+  const server = createServer((request, response) => serve(request, response, { public: folder }));
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  return {
+    url: `http://127.0.0.1:${server.address().port}/`,
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { control, launch, launchWith, settle, tap, type } from "../../../test/app";
+import { baseRecipe } from "../../../test/recipes";
+import { sqlite } from "../../../test/standIns/sqlite";
+
+const storedNames = () => sqlite.dump().recipes.map(({ name }) => name);
+
+test("a double tap on Add makes one copy", async () => {
+  await launch();
+  await tap("Browse built-in recipes");
+  await tap("Pacific Glare");
+  const add = control("Add to my recipes");
+  fireEvent.press(add);
+  fireEvent.press(add);
+  await settle();
+  expect(storedNames()).toEqual(["Pacific Glare"]);
+});
+
+test("a swipe deletes a recipe only after confirming", async () => {
+  await launchWith(baseRecipe());
+  for (const [answer, left] of [
+    ["Cancel", ["Base"]],
+    ["Delete", []],
+  ]) {
+    fireEvent(screen.getByText("Base"), "swipeableOpen");
+    await tap(answer);
+    expect(storedNames()).toEqual(left);
+  }
+});
+
+test("a duplicate is listed, and search finds it", async () => {
+  await launchWith(baseRecipe());
+  await tap("Actions for Base");
+  await tap("Duplicate");
+  await type("Search my recipes", "COPY");
+  expect(screen.getByText("Base (copy)")).toBeOnTheScreen();
+  expect(screen.queryByText("Base")).toBeNull();
+});

@@ -1,0 +1,61 @@
+// expo-file-system's File, Directory and Paths, in memory. Like the real ones, they throw on a
+// missing file or folder.
+export const Paths = { document: "file:///documents", cache: "file:///cache" };
+
+export const disk = {
+  reset: () =>
+    Object.assign(disk, {
+      files: new Map(),
+      folders: new Set(Object.values(Paths)),
+      isFull: false,
+    }),
+  photos: () => [...disk.files.keys()].filter((uri) => uri.startsWith(`${Paths.document}/photos/`)),
+};
+disk.reset();
+
+const joined = (parts) => parts.map((part) => part.uri ?? part).join("/");
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = joined(parts);
+  }
+  create({ idempotent } = {}) {
+    if (disk.folders.has(this.uri) && !idempotent) throw new Error("The folder exists.");
+    disk.folders.add(this.uri);
+  }
+}
+
+function contentOf(file) {
+  if (!file.exists) throw new Error("There is no such file.");
+  return disk.files.get(file.uri);
+}
+
+export class File {
+  constructor(...parts) {
+    this.uri = joined(parts);
+  }
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error("The file exists.");
+    this.write("");
+  }
+  write(content) {
+    if (disk.isFull) throw new Error("No space is left.");
+    if (!disk.folders.has(this.uri.replace(/\/[^/]*$/, "")))
+      throw new Error("There is no such folder.");
+    disk.files.set(this.uri, content);
+  }
+  async move(destination) {
+    destination.write(contentOf(this));
+    this.delete();
+  }
+  async base64() {
+    return Buffer.from(contentOf(this)).toString("base64");
+  }
+  delete() {
+    contentOf(this);
+    disk.files.delete(this.uri);
+  }
+}

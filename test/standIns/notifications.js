@@ -1,0 +1,89 @@
+// expo-notifications as a recording scheduler that behaves like the phones: it rejects past dates
+// and keeps only the soonest 64.
+export * from "../../node_modules/expo-notifications/src/NotificationChannelManager.types";
+export * from "../../node_modules/expo-notifications/src/Notifications.types";
+
+const MAX_PENDING = 64;
+
+/** Each notification is `{id, fireAt, title, body, data}`, with `fireAt` in milliseconds. */
+export const scheduler = {
+  reset() {
+    Object.assign(scheduler, {
+      held: [],
+      fired: [],
+      permission: { granted: false, canAskAgain: true },
+      grantsWhenAsked: true,
+      isBroken: false,
+      lastResponse: null,
+      tapListeners: new Set(),
+    });
+  },
+  get pending() {
+    fireDue();
+    return scheduler.held;
+  },
+  get delivered() {
+    fireDue();
+    return scheduler.fired;
+  },
+  /** With the app closed, the tap waits for the next launch. */
+  tap({ data }) {
+    scheduler.lastResponse = { notification: { request: { content: { data } } } };
+    for (const listener of scheduler.tapListeners) listener(scheduler.lastResponse);
+  },
+};
+scheduler.reset();
+
+function fireDue() {
+  while (scheduler.held[0]?.fireAt <= Date.now()) scheduler.fired.push(scheduler.held.shift());
+}
+
+function remove(id) {
+  scheduler.held = scheduler.pending.filter((held) => held.id !== id);
+}
+
+export const scheduleNotificationAsync = jest.fn(async ({ identifier, content, trigger }) => {
+  if (scheduler.isBroken) throw new Error("The scheduler is out of order.");
+  if (trigger.date <= Date.now()) throw new Error("The date is in the past.");
+  const { title, body, data } = content;
+  remove(identifier);
+  scheduler.held = [
+    ...scheduler.held,
+    { id: identifier, fireAt: trigger.date ?? Date.now(), title, body, data },
+  ]
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .slice(0, MAX_PENDING);
+  return identifier;
+});
+
+export const cancelScheduledNotificationAsync = jest.fn(async (id) => remove(id));
+
+export const getAllScheduledNotificationsAsync = async () =>
+  scheduler.pending.map(({ id, title, body, data }) => ({
+    identifier: id,
+    content: { title, body, data },
+  }));
+
+export const getPermissionsAsync = async () => scheduler.permission;
+
+export const requestPermissionsAsync = jest.fn(async () => {
+  scheduler.permission = { granted: scheduler.grantsWhenAsked, canAskAgain: false };
+  return scheduler.permission;
+});
+
+export const setNotificationChannelAsync = jest.fn(async (id, channel) => ({ id, ...channel }));
+
+export function setNotificationHandler(handler) {
+  scheduler.handler = handler;
+}
+
+export const getLastNotificationResponse = () => scheduler.lastResponse;
+
+export function clearLastNotificationResponse() {
+  scheduler.lastResponse = null;
+}
+
+export function addNotificationResponseReceivedListener(listener) {
+  scheduler.tapListeners.add(listener);
+  return { remove: () => scheduler.tapListeners.delete(listener) };
+}
