@@ -4,6 +4,9 @@ import { useEffect, useRef } from "react";
 // Left on, this would hide a new first row above the top of the list.
 const KEEP_POSITION = { disabled: true };
 
+// Every row drawn beyond the screen is drawn again on each keystroke.
+const DRAW_DISTANCE = 100;
+
 const idOf = (item) => item.id;
 
 /** A list of search results, which returns to its top when `search` changes. */
@@ -16,6 +19,7 @@ export function ResultList({ search, ...props }) {
     <FlashList
       ref={list}
       keyExtractor={idOf}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={KEEP_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -6,7 +6,7 @@ import { timerRoute } from "../constants/routes";
 import { runState } from "../domain/timerRun";
 import { runTitle, STATE_LABELS } from "../domain/timerText";
 import { useRuns, useRunValue } from "../hooks/useRuns";
-import { RunClock } from "../screens/shared/RunClock";
+import { RunClock } from "../screens/common/RunClock";
 import { colors, gutter, layout, TOUCH_TARGET, type } from "../theme";
 
 function RunLink({ run }) {

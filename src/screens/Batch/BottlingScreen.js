@@ -7,9 +7,9 @@ import { BOTTLING_FIELDS, readBottlingEntries } from "../../domain/stageForms";
 import { statText } from "../../domain/styleFit";
 import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
 import { useJournal } from "../../hooks/useRecipes";
-import { FormEntries } from "../shared/FormFields";
-import { PrimingResult } from "../shared/PrimingResult";
-import { withRecipe } from "../shared/withRecipe";
+import { FormEntries } from "../common/FormFields";
+import { PrimingResult } from "../common/PrimingResult";
+import { withRecipe } from "../common/withRecipe";
 import { StagePage } from "./StagePage";
 
 const HINTS = { bottlingL: "What goes into the bottles, not what stays with the yeast." };

@@ -14,9 +14,9 @@ import { useOpenPhase } from "../../hooks/useOpenPhase";
 import { useJournal } from "../../hooks/useRecipes";
 import { layout, type } from "../../theme";
 import { dateTimeText } from "../../utils/dates";
-import { KitHelp } from "../shared/KitHelp";
-import { PhaseNotes } from "../shared/PhaseNotes";
-import { withRecipe } from "../shared/withRecipe";
+import { KitHelp } from "../common/KitHelp";
+import { PhaseNotes } from "../common/PhaseNotes";
+import { withRecipe } from "../common/withRecipe";
 import { FermentationChart } from "./FermentationChart";
 
 const FIRST_SHOWN = 10;

@@ -19,10 +19,10 @@ import { useRuns } from "../../hooks/useRuns";
 import { useTask } from "../../hooks/useTask";
 import { type } from "../../theme";
 import { dateText } from "../../utils/dates";
-import { PhaseNotes } from "../shared/PhaseNotes";
-import { confirmAndDelete } from "../shared/recipeActions";
-import { SaveFooter } from "../shared/SaveFooter";
-import { withRecipe } from "../shared/withRecipe";
+import { PhaseNotes } from "../common/PhaseNotes";
+import { confirmAndDelete } from "../common/recipeActions";
+import { SaveFooter } from "../common/SaveFooter";
+import { withRecipe } from "../common/withRecipe";
 import { BatchFigures } from "./BatchFigures";
 import { PhaseRecords } from "./PhaseRecords";
 

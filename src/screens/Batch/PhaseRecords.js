@@ -5,7 +5,7 @@ import { Touchable } from "../../components/Touchable";
 import { PHASES } from "../../constants/labels";
 import { recordFacts } from "../../domain/facts";
 import { colors, layout, type } from "../../theme";
-import { PhotoStrip } from "../shared/PhotoStrip";
+import { PhotoStrip } from "../common/PhotoStrip";
 
 const BREWING_PHASES = Object.keys(PHASES).filter((phase) => phase !== "recipe");
 

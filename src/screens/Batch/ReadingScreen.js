@@ -7,9 +7,9 @@ import { READING_FIELDS, readReadingEntries } from "../../domain/stageForms";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { useJournal } from "../../hooks/useRecipes";
-import { FormControl, FormEntries } from "../shared/FormFields";
-import { SaveFooter } from "../shared/SaveFooter";
-import { withRecipe } from "../shared/withRecipe";
+import { FormControl, FormEntries } from "../common/FormFields";
+import { SaveFooter } from "../common/SaveFooter";
+import { withRecipe } from "../common/withRecipe";
 
 const read = (entries, typing) => readReadingEntries(entries, typing, Date.now());
 

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { Page } from "../../components/Page";
 import { PHASES } from "../../constants/labels";
 import { useFormSave } from "../../hooks/useFormSave";
-import { KitHelp } from "../shared/KitHelp";
-import { PhaseNotes } from "../shared/PhaseNotes";
-import { SaveFooter } from "../shared/SaveFooter";
+import { KitHelp } from "../common/KitHelp";
+import { PhaseNotes } from "../common/PhaseNotes";
+import { SaveFooter } from "../common/SaveFooter";
 
 /** A stage that is one form, and that ends at the recipe's overview once saved. */
 export function StagePage({ recipe, phase, form, save, children }) {

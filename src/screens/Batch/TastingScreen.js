@@ -5,8 +5,8 @@ import { FIELDS } from "../../domain/fields";
 import { readTastingEntries } from "../../domain/stageForms";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { mapValues } from "../../utils/objects";
-import { FormControl, FormEntry } from "../shared/FormFields";
-import { withRecipe } from "../shared/withRecipe";
+import { FormControl, FormEntry } from "../common/FormFields";
+import { withRecipe } from "../common/withRecipe";
 import { StagePage } from "./StagePage";
 
 const UNTASTED = { ...mapValues(TASTING_CRITERIA, () => null), comment: "" };

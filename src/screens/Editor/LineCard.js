@@ -11,7 +11,7 @@ import { lineFields } from "../../domain/recipeForm";
 import { useEntries, useFormResult } from "../../hooks/useEntryForm";
 import { colors, layout, type } from "../../theme";
 import { pick } from "../../utils/objects";
-import { FormEntries } from "../shared/FormFields";
+import { FormEntries } from "../common/FormFields";
 import { removeItem } from "./editList";
 import { contributionOf, remarkOf } from "./liveFigures";
 

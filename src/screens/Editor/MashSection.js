@@ -5,7 +5,7 @@ import { notify } from "../../context/messages";
 import { MAX_MASH_STEPS } from "../../domain/fields";
 import { MASH_STEP_FIELDS } from "../../domain/recipeForm";
 import { colors, layout, type } from "../../theme";
-import { FormEntries } from "../shared/FormFields";
+import { FormEntries } from "../common/FormFields";
 import { addItem, removeItem, useItemIds } from "./editList";
 
 const FIRST_STEP = { tempC: 66, minutes: 60 };

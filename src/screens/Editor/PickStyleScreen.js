@@ -12,7 +12,7 @@ import { styleRangeText } from "../../domain/styleFit";
 import { type } from "../../theme";
 import { perObject } from "../../utils/objects";
 import { rankedMatches, searchableText } from "../../utils/textSearch";
-import { NoMatches } from "../shared/NoMatches";
+import { NoMatches } from "../common/NoMatches";
 import { returnToEditor } from "./usePicks";
 
 const tiersOf = perObject((style) => [searchableText(styleTerms(style))]);

@@ -10,7 +10,7 @@ import { METHOD_DEFAULTS } from "../../domain/recipe";
 import { planFields } from "../../domain/recipeForm";
 import { useEntries, useFormResult } from "../../hooks/useEntryForm";
 import { type } from "../../theme";
-import { FormEntries, FormEntry } from "../shared/FormFields";
+import { FormEntries, FormEntry } from "../common/FormFields";
 import { liveStats } from "./liveFigures";
 
 const useBeerStyle = (form) => styleOf(useEntries(form, ({ styleId }) => styleId));

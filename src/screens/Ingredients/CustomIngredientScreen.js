@@ -10,9 +10,9 @@ import { useEntries, useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { useCustomIngredients, useIngredientUses } from "../../hooks/useRecipes";
 import { counted } from "../../utils/numbers";
+import { FormControl, FormEntries, FormEntry } from "../common/FormFields";
+import { SaveFooter } from "../common/SaveFooter";
 import { returnToEditor } from "../Editor/usePicks";
-import { FormControl, FormEntries, FormEntry } from "../shared/FormFields";
-import { SaveFooter } from "../shared/SaveFooter";
 
 const HINTS = {
   potentialSG: "The gravity of one pound in one US gallon: 37 ppg is 1.037.",

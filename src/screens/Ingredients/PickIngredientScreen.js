@@ -9,8 +9,8 @@ import { builtInIngredients } from "../../context/catalogue";
 import { useCustomIngredients } from "../../hooks/useRecipes";
 import { perObject, pick } from "../../utils/objects";
 import { rankedMatches, searchableText } from "../../utils/textSearch";
+import { NoMatches } from "../common/NoMatches";
 import { returnToEditor } from "../Editor/usePicks";
-import { NoMatches } from "../shared/NoMatches";
 import { IngredientItem } from "./IngredientItem";
 
 const tiersOf = perObject(({ name, aliases = [] }) => [

@@ -11,7 +11,7 @@ import { useUnits } from "../../context/settings";
 import { useRecipe } from "../../hooks/useRecipes";
 import { useTask } from "../../hooks/useTask";
 import { type } from "../../theme";
-import { SaveFooter } from "../shared/SaveFooter";
+import { SaveFooter } from "../common/SaveFooter";
 import { LibraryRow } from "./LibraryRow";
 
 /** `copyId` is the copy made on this visit, by either button. */

@@ -9,9 +9,9 @@ import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { type } from "../../theme";
 import { pick } from "../../utils/objects";
-import { FormEntries } from "../shared/FormFields";
-import { PreviewPage } from "../shared/PreviewPage";
-import { SaveFooter } from "../shared/SaveFooter";
+import { FormEntries } from "../common/FormFields";
+import { PreviewPage } from "../common/PreviewPage";
+import { SaveFooter } from "../common/SaveFooter";
 
 const MASH_FIELDS = pick(FIELDS, ["batchL", "efficiencyPct"]);
 const VOLUME_FIELD = pick(FIELDS, ["batchL"]);

@@ -1,16 +1,16 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, Text } from "react-native";
 import { IconAction } from "../../components/Buttons";
 import { Screen } from "../../components/Page";
 import { ResultList } from "../../components/ResultList";
 import { SearchBar } from "../../components/TitleBar";
 import { builtInRecipes } from "../../context/catalogue";
-import { FILTERS, searchLibrary } from "../../domain/librarySearch";
+import { FILTERS, libraryTiers, searchLibrary } from "../../domain/librarySearch";
 import { dotted } from "../../domain/lineText";
 import { useRecipes } from "../../hooks/useRecipes";
 import { colors, gutter, type } from "../../theme";
 import { counted } from "../../utils/numbers";
-import { NoMatches } from "../shared/NoMatches";
+import { NoMatches } from "../common/NoMatches";
 import { FilterPills, LibraryFilters } from "./LibraryFilters";
 import { LibraryRow } from "./LibraryRow";
 
@@ -39,6 +39,11 @@ export function LibraryScreen({ navigation, route }) {
     ({ item }) => <LibraryRow recipe={item} isAdded={added.has(item.id)} onOpen={open} />,
     [added, open],
   );
+  // Indexes the library once its list is up, so that the first keystroke does not have to.
+  useEffect(() => {
+    const timeout = setTimeout(() => builtInRecipes().forEach(libraryTiers));
+    return () => clearTimeout(timeout);
+  }, []);
   const labels = chosenLabels(search.chosen);
   const isFiltered = labels.length > 0;
 

@@ -7,8 +7,8 @@ import { lengthSec, RECIPE_CUES } from "../../domain/timerPlan";
 import { pastCues } from "../../domain/timerRun";
 import { useRecipeRun, useRunValue } from "../../hooks/useRuns";
 import { useTask } from "../../hooks/useTask";
-import { AlertNotice } from "../shared/AlertNotice";
-import { RunPanel } from "../shared/RunPanel";
+import { AlertNotice } from "../common/AlertNotice";
+import { RunPanel } from "../common/RunPanel";
 import { Timeline } from "./Timeline";
 
 const WORDS = {

@@ -4,7 +4,7 @@ import { FIELDS } from "../../domain/fields";
 import { entryText } from "../../domain/readField";
 import { quantityText } from "../../domain/units";
 import { useIsUnsaved } from "../../hooks/useAutosave";
-import { AutosavedField } from "../shared/AutosavedField";
+import { AutosavedField } from "../common/AutosavedField";
 
 const keyOf = (recipe, name) => `${recipe.id}/${name}`;
 

@@ -13,7 +13,7 @@ import { duplicateRecipe } from "../../context/recipes";
 import { batchFigures } from "../../domain/batch";
 import { dotted } from "../../domain/lineText";
 import { colors, tones, type } from "../../theme";
-import { confirmAndDelete } from "../shared/recipeActions";
+import { confirmAndDelete } from "../common/recipeActions";
 
 const renderBin = () => (
   <View style={styles.bin}>

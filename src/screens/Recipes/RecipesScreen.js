@@ -9,7 +9,7 @@ import { SearchBar, TitleBar } from "../../components/TitleBar";
 import { useRecipes } from "../../hooks/useRecipes";
 import { useRecipeSearch } from "../../hooks/useRecipeSearch";
 import { layout } from "../../theme";
-import { NoMatches } from "../shared/NoMatches";
+import { NoMatches } from "../common/NoMatches";
 import { RecipeRow } from "./RecipeRow";
 
 const WORDS = {

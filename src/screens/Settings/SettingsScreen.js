@@ -7,7 +7,7 @@ import { changeSetting, useSettings } from "../../context/settings";
 import { FIELDS } from "../../domain/fields";
 import { useCustomIngredients } from "../../hooks/useRecipes";
 import { useTask } from "../../hooks/useTask";
-import { AutosavedField } from "../shared/AutosavedField";
+import { AutosavedField } from "../common/AutosavedField";
 
 export function SettingsScreen({ navigation }) {
   const { units, defaultEffPct } = useSettings();

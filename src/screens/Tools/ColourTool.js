@@ -10,7 +10,7 @@ import { hasErrors, readFields } from "../../domain/readField";
 import { statText } from "../../domain/styleFit";
 import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
 import { layout } from "../../theme";
-import { FormEntries, FormEntry } from "../shared/FormFields";
+import { FormEntries, FormEntry } from "../common/FormFields";
 
 const MALT_FIELDS = { amount: FIELDS.mass, colorEBC: FIELDS.colorEBC };
 const MOST_MALTS = 12;

@@ -8,10 +8,10 @@ import { quantityText } from "../../domain/units";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { useJournal } from "../../hooks/useRecipes";
-import { FormEntries } from "../shared/FormFields";
-import { PreviewPage } from "../shared/PreviewPage";
-import { SaveFooter } from "../shared/SaveFooter";
-import { withRecipe } from "../shared/withRecipe";
+import { FormEntries } from "../common/FormFields";
+import { PreviewPage } from "../common/PreviewPage";
+import { SaveFooter } from "../common/SaveFooter";
+import { withRecipe } from "../common/withRecipe";
 
 const SCALE_FIELDS = { batchL: FIELDS.newBatchL };
 const read = readerOf(SCALE_FIELDS);

@@ -12,7 +12,7 @@ import { dotted } from "../../domain/lineText";
 import { quantityText } from "../../domain/units";
 import { useRecipes } from "../../hooks/useRecipes";
 import { useRecipeSearch } from "../../hooks/useRecipeSearch";
-import { NoMatches } from "../shared/NoMatches";
+import { NoMatches } from "../common/NoMatches";
 
 export function ScaleTool({ navigation }) {
   const units = useUnits();

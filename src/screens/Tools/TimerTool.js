@@ -7,9 +7,9 @@ import { readerOf } from "../../domain/readField";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useRuns } from "../../hooks/useRuns";
 import { useTask } from "../../hooks/useTask";
-import { AlertNotice } from "../shared/AlertNotice";
-import { FormEntries } from "../shared/FormFields";
-import { RunPanel } from "../shared/RunPanel";
+import { AlertNotice } from "../common/AlertNotice";
+import { FormEntries } from "../common/FormFields";
+import { RunPanel } from "../common/RunPanel";
 
 const TIMER_FIELDS = { minutes: FIELDS.timerMinutes, label: FIELDS.name };
 const read = readerOf(TIMER_FIELDS);

@@ -12,8 +12,8 @@ import { statText } from "../../domain/styleFit";
 import { quantityText } from "../../domain/units";
 import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
 import { roundTo } from "../../utils/numbers";
-import { FormEntries } from "../shared/FormFields";
-import { PrimingResult } from "../shared/PrimingResult";
+import { FormEntries } from "../common/FormFields";
+import { PrimingResult } from "../common/PrimingResult";
 
 /** A screen of fields under `results`, which maps labels to `(value, units) => text`. */
 function calculator({ title, fields, initial = {}, read = readerOf(fields), results }) {
