@@ -134,6 +134,22 @@ describe("journeys", { concurrency: 3 }, () => {
     assert.equal(await field("Efficiency (%)").inputValue(), "65");
   });
 
+  journey("the library is where it was left after a look at a recipe", async (phone) => {
+    const { page, tap, see } = phone;
+    await tap("Browse built-in recipes");
+    await page.getByText("Pacific Glare").hover();
+    await page.mouse.wheel(0, 4000);
+    const row = page.getByRole("button", { name: /American Lager/ }).first();
+    await row.tap({ trial: true });
+    const place = await row.boundingBox();
+
+    await row.tap();
+    await see("Against the style");
+    await tap("Back");
+    await see("159 built-in recipes");
+    assert.deepEqual(await row.boundingBox(), place);
+  });
+
   journey(
     "the mash and boil timers alert on time, and the boil survives a reload",
     async (phone) => {

@@ -7,9 +7,15 @@ const onPath = (name) =>
     .map((folder) => path.join(folder, name))
     .find(existsSync);
 
-/** Starts the Chromium named by $CHROMIUM, or else the one on the PATH. */
-export function launchChromium() {
+/** The Chromium named by $CHROMIUM, or else the one on the PATH. */
+function launchOptions() {
   const executablePath = process.env.CHROMIUM ?? onPath("chromium");
   if (!executablePath) throw new Error("Install chromium, or set CHROMIUM to a browser's path.");
-  return chromium.launch({ executablePath, args: ["--disable-quic"] });
+  return { executablePath, args: ["--disable-quic"] };
 }
+
+export const launchChromium = () => chromium.launch(launchOptions());
+
+/** A browser whose storage is on disk in `folder`, where `launchChromium`'s is in memory. */
+export const launchProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });

@@ -25,7 +25,11 @@ function gestures(page) {
  * A fresh install in a phone-sized browser with touch. `problems` collects console errors and any
  * request that leaves the app's own origin.
  */
-export async function openPhone(browser, url, { width = 390, prepare, ...options } = {}) {
+export async function openPhone(
+  browser,
+  url,
+  { width = 390, query = "", prepare, ...options } = {},
+) {
   const context = await browser.newContext({
     viewport: SIZES[width],
     hasTouch: true,
@@ -43,6 +47,6 @@ export async function openPhone(browser, url, { width = 390, prepare, ...options
     if (!isLocal) problems.push(`Request to ${request.url()}`);
   });
   await prepare?.(page);
-  await page.goto(url);
+  await page.goto(url + query);
   return { page, problems, close: () => context.close(), ...gestures(page) };
 }

@@ -12,6 +12,7 @@ import { useStartup } from "../hooks/useStartup";
 import { colors } from "../theme";
 import { HomeTabs } from "./HomeTabs";
 import { Messages } from "./Messages";
+import { stackOptions } from "./stackOptions";
 import { STACK_SCREENS } from "./stackScreens";
 import { TimerOverlay } from "./TimerOverlay";
 
@@ -37,7 +38,7 @@ function Navigation() {
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={stackOptions}>
           <Stack.Screen name="Home" component={HomeTabs} />
           {Object.entries(STACK_SCREENS).map(([name, load]) => (
             <Stack.Screen key={name} name={name} getComponent={load} />

@@ -1,6 +1,6 @@
-import { Text } from "react-native";
+import { Text, View } from "react-native";
 import { Page, Section } from "../../components/Page";
-import { type } from "../../theme";
+import { layout, type } from "../../theme";
 
 const CREDITS = {
   Privacy:
@@ -17,11 +17,14 @@ const CREDITS = {
 export function CreditsScreen() {
   return (
     <Page title="Credits and privacy">
-      {Object.entries(CREDITS).map(([title, text]) => (
-        <Section key={title} title={title}>
-          <Text style={type.body}>{text}</Text>
-        </Section>
-      ))}
+      {/* With no control here, a keyboard needs something to focus before it can scroll. */}
+      <View tabIndex={0} style={layout.stack}>
+        {Object.entries(CREDITS).map(([title, text]) => (
+          <Section key={title} title={title}>
+            <Text style={type.body}>{text}</Text>
+          </Section>
+        ))}
+      </View>
     </Page>
   );
 }
