@@ -22,12 +22,24 @@ export const useAlerts = create(() => ({ delivery: "granted", shown: null }));
 
 const enqueue = createQueue();
 
-export function raiseInApp(notification) {
-  useAlerts.setState({ shown: notification });
+/** Shows notifications that fall together as one alert, which opens the first one's timer. */
+export function raiseInApp(notifications) {
+  if (notifications.length === 0) return;
+  const each = (part) => notifications.map((notification) => notification[part]);
+  const [title, source] = [each("title").join(". "), each("source").join(", ")];
+  useAlerts.setState({
+    shown: { title, source, runIds: each("runId"), data: notifications[0].data },
+  });
   playChime().catch(() => notify("The alert could not make a sound."));
 }
 
 export const dismissAlert = () => useAlerts.setState({ shown: null });
+
+/** An alert must not outlive its timer, nor lead to a recipe that has been deleted. */
+export function dismissAlertUnlessOf(runs) {
+  const { shown } = useAlerts.getState();
+  if (shown && !runs.some(({ id }) => shown.runIds.includes(id))) dismissAlert();
+}
 
 const allSucceed = async (tasks) =>
   (await Promise.allSettled(tasks)).every(({ status }) => status === "fulfilled");
@@ -54,5 +66,5 @@ export const syncAlerts = ({ ask = false, added = [] } = {}) =>
     const dueAt = (now) => added.filter(({ fireAt }) => fireAt <= now);
     const delivery = await deliver({ ask, dueAt }).catch(() => "failed");
     useAlerts.setState({ delivery });
-    if (delivery !== "granted") dueAt(nowSec()).slice(-1).forEach(raiseInApp);
+    if (delivery !== "granted") raiseInApp(dueAt(nowSec()));
   });

@@ -3,7 +3,7 @@ import { transaction } from "../data/database";
 import { selectRecipe } from "../data/recipeTable";
 import { selectRuns } from "../data/runTable";
 import { notificationsFromChange } from "../domain/timerAlerts";
-import { syncAlerts } from "./alerts";
+import { dismissAlertUnlessOf, syncAlerts } from "./alerts";
 import { nowSec } from "./clock";
 import { useSettings } from "./settings";
 import { putRecipe, useStore } from "./store";
@@ -35,6 +35,7 @@ export async function commitRuns(work, { commit = transaction, ask = false } = {
   tick();
   useStore.setState({ runs: after });
   tick();
+  dismissAlertUnlessOf(after);
   const { units } = useSettings.getState();
   const added = after.flatMap((run) =>
     notificationsFromChange({

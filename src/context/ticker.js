@@ -1,5 +1,5 @@
 import { onForeground } from "../device/system";
-import { notificationsAfter } from "../domain/timerAlerts";
+import { notificationsFired } from "../domain/timerAlerts";
 import { runState } from "../domain/timerRun";
 import { raiseInApp, syncAlerts, useAlerts } from "./alerts";
 import { nowSec, useClock } from "./clock";
@@ -9,11 +9,7 @@ import { useStore } from "./store";
 let timeout;
 
 function announce(fired) {
-  if (useAlerts.getState().delivery !== "granted") {
-    // After a gap only the latest second is news; the timer's screen lists what was missed.
-    const latest = fired.filter(({ fireAt }) => fireAt === fired.at(-1).fireAt);
-    raiseInApp({ ...latest[0], title: latest.map(({ title }) => title).join(". ") });
-  }
+  if (useAlerts.getState().delivery !== "granted") raiseInApp(fired);
   // Makes room for alerts beyond the phone's limit, and retries any that failed.
   syncAlerts();
 }
@@ -22,8 +18,7 @@ function announce(fired) {
 export function tick() {
   const [since, now] = [useClock.getState().now, nowSec()];
   const { runs } = useStore.getState();
-  const upcoming = notificationsAfter(runs, since, useSettings.getState().units);
-  const fired = upcoming.filter(({ fireAt }) => fireAt <= now);
+  const fired = notificationsFired({ runs, since, now, units: useSettings.getState().units });
   useClock.setState({ now });
   if (fired.length > 0) announce(fired);
 

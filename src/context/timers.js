@@ -30,7 +30,7 @@ export const changeRuns = (isChosen, change) => async (db, runs, now) => {
   for (const run of runs.filter(isChosen)) await writeRun(db, change(run, now));
 };
 
-/** `change` is one of the engine's: pause, resume, addMinute, skipAhead or markSeen. */
+/** `change` is one of the engine's: pause, resume, addMinute, skipTo(key) or markSeen. */
 export const changeTimer = (id, change) => commitRuns(changeRuns((run) => run.id === id, change));
 
 export const stopTimer = (id) => commitRuns((db) => deleteRunRow(db, id));

@@ -1,7 +1,7 @@
 // Fits a run in progress to its edited recipe. What has happened stays, added or skipped time is
 // kept, and whatever the edit makes overdue falls due at once.
 import { boilCues, inTimeOrder, lengthSec, mashCues, withNextTemperatures } from "./timerPlan.js";
-import { amended, elapsedSec, pastCues } from "./timerRun.js";
+import { amended, elapsedSec, pastCues, runState } from "./timerRun.js";
 
 function replannedBoil(run, recipe, now) {
   const elapsed = elapsedSec(run, now);
@@ -14,7 +14,8 @@ function replannedBoil(run, recipe, now) {
   const cues = planned.map((cue) => {
     const atSec = Math.max(elapsed, cue.atSec + addedSec);
     const done = past.get(cue.key);
-    const isPutOff = done && atSec > elapsed && done.timeMin !== cue.timeMin;
+    const isRetimed = done?.timeMin !== cue.timeMin || done?.action !== cue.action;
+    const isPutOff = isRetimed && atSec > elapsed;
     return done && !isPutOff ? { ...cue, atSec: done.atSec, seen: done.seen } : { ...cue, atSec };
   });
   return inTimeOrder(cues);
@@ -25,16 +26,19 @@ function replannedMash(run, recipe, now) {
   const cues = pastCues(run, now);
   const current = run.cues[cues.length];
   const doneKeys = new Set(cues.map((cue) => cue.key));
+  const remaining = mashCues(recipe).filter(({ key }) => !doneKeys.has(key));
 
-  for (const cue of mashCues(recipe).filter(({ key }) => !doneKeys.has(key))) {
+  // A step removed while under way ends now, so that the next is announced and waited for.
+  const isRemoved = current && !remaining.some(({ key }) => key === current.key);
+  if (isRemoved && runState(run, now) !== "waiting") cues.push({ ...current, atSec: elapsed });
+
+  for (const cue of remaining) {
     const startSec =
       cue.key === current?.key
         ? current.atSec - current.minutes * 60
         : Math.max(elapsed, lengthSec(cues));
     cues.push({ ...cue, atSec: Math.max(elapsed, lengthSec(cues), startSec + cue.minutes * 60) });
   }
-  // With every remaining step removed, the mash ends now.
-  if (current && cues.length === doneKeys.size) cues.push({ ...current, atSec: elapsed });
   return withNextTemperatures(cues);
 }
 

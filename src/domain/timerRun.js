@@ -97,11 +97,14 @@ function shiftUpcoming(run, now, seconds) {
 
 export const addMinute = (run, now) => shiftUpcoming(run, now, EXTENSION_SEC);
 
-/** Brings the next cue forward to this moment, and the rest with it. */
-export function skipAhead(run, now) {
-  const [next] = nextCues(run, now);
+/**
+ * Brings the next cue forward to this moment, and the rest with it. `key` names that cue, so that
+ * if it falls due while the brewer is confirming, the one after it is not skipped as well.
+ */
+export const skipTo = (key) => (run, now) => {
+  const next = nextCues(run, now).find((cue) => cue.key === key);
   return next ? shiftUpcoming(run, now, elapsedSec(run, now) - next.atSec) : run;
-}
+};
 
 export function markSeen(run, now) {
   const past = pastCues(run, now);

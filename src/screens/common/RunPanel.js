@@ -12,7 +12,7 @@ import {
   pause,
   resume,
   runState,
-  skipAhead,
+  skipTo,
   unseenCues,
   untilNextSec,
 } from "../../domain/timerRun";
@@ -55,9 +55,8 @@ function DueNotice({ run, onDone }) {
   return <Notice tone="warning" title="Due" text={lines.join("\n")} action={action} />;
 }
 
-function NextAction({ run, state }) {
+function NextAction({ run, state, next }) {
   const units = useUnits();
-  const next = useRunValue(run, nextCues);
   if (next.length === 0 || run.kind === "free") return null;
   if (run.kind === "mash") {
     const temperature = quantityText(next[0].tempC, "temperature", units);
@@ -78,6 +77,7 @@ function NextAction({ run, state }) {
 /** A timer in progress: its digits, what is due and next, and its controls. */
 export function RunPanel({ run }) {
   const state = useRunValue(run, runState);
+  const next = useRunValue(run, nextCues);
   const task = useTask("The timer could not be changed.");
   const apply = (change) => () => task.run(() => changeTimer(run.id, change));
   const stop = () => task.run(() => stopTimer(run.id));
@@ -100,7 +100,7 @@ export function RunPanel({ run }) {
         role="timer"
         style={[styles.digits, state !== "running" && styles.still]}
       />
-      <NextAction run={run} state={state} />
+      <NextAction run={run} state={state} next={next} />
       <DueNotice run={run} onDone={!isOver && apply(markSeen)} />
       <Notice tone="error" text={task.failure} />
       <ActionButton {...toggle} />
@@ -117,7 +117,7 @@ export function RunPanel({ run }) {
               mode="outlined"
               label="Skip"
               style={styles.control}
-              onPress={confirmed(SKIP, apply(skipAhead))}
+              onPress={confirmed(SKIP, apply(skipTo(next[0].key)))}
             />
           )}
           <ActionButton
