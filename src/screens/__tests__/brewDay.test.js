@@ -5,7 +5,6 @@ import {
   field,
   figure,
   launch,
-  launchWith,
   openTab,
   passTime,
   quit,
@@ -13,24 +12,15 @@ import {
   tap,
   type,
 } from "../../../test/app";
-import { baseRecipe, hop, malt, yeast } from "../../../test/recipes";
+import { minutesAway, openPhase } from "../../../test/brewDay";
 import { disk } from "../../../test/standIns/fileSystem";
 import { resize, saveAsync } from "../../../test/standIns/imageManipulator";
 import { picker } from "../../../test/standIns/imagePicker";
 import { scheduler } from "../../../test/standIns/notifications";
 import { sqlite } from "../../../test/standIns/sqlite";
 
-const minutesAway = () => scheduler.pending.map(({ fireAt }) => (fireAt - Date.now()) / 60000);
-
-async function open(phase) {
-  const lines = [malt(), hop({ timeMin: 15 }), yeast()];
-  await launchWith(baseRecipe({ lines, mashSteps: [{ tempC: 66, minutes: 3 }] }));
-  await tap("Base");
-  await tap(`Open ${phase}`);
-}
-
 test("check 6: in the background, a 3-minute mash step alerts 1 minute before it ends", async () => {
-  await open("Mash");
+  await openPhase("Mash");
   await tap("Start mash");
   await setAppState("background");
   await passTime(119);
@@ -40,7 +30,7 @@ test("check 6: in the background, a 3-minute mash step alerts 1 minute before it
 });
 
 test("check 7: a hop at 15 in a 60-minute boil alerts at 44 minutes", async () => {
-  await open("Boil");
+  await openPhase("Boil");
   await tap("Start boil");
   expect(minutesAway()).toEqual([44, 45, 59, 60]);
   expect(Notifications.scheduleNotificationAsync).toHaveBeenNthCalledWith(1, {
@@ -60,7 +50,7 @@ test("check 7: a hop at 15 in a 60-minute boil alerts at 44 minutes", async () =
 });
 
 test("pausing cancels the alerts, and resuming and editing replan them", async () => {
-  await open("Boil");
+  await openPhase("Boil");
   await tap("Start boil");
   await passTime(60);
   await tap("Pause");
@@ -75,7 +65,7 @@ test("pausing cancels the alerts, and resuming and editing replan them", async (
 });
 
 test("tapping an alert after the app was killed opens the boil, with what was missed", async () => {
-  await open("Boil");
+  await openPhase("Boil");
   await tap("Start boil");
   quit();
   jest.setSystemTime(Date.now() + 50 * 60000);
@@ -91,7 +81,7 @@ test.each([
   ["failing", { isBroken: true }, /could not schedule/],
 ])("with notifications %s, the app says so and alerts by itself", async (_, fault, banner) => {
   Object.assign(scheduler, fault);
-  await open("Mash");
+  await openPhase("Mash");
   await tap("Start mash");
   expect(screen.getByText(banner)).toBeOnTheScreen();
   await passTime(120);
@@ -99,7 +89,7 @@ test.each([
 });
 
 test("pre-boil entries give the efficiency, and a bad one survives a change of tab", async () => {
-  await open("Pre-boil");
+  await openPhase("Pre-boil");
   await type("Measured volume (L)", "25");
   await type("Measured gravity", "1042");
   expect(figure(/^Actual efficiency/)).toBe("Actual efficiency: 75.6%");
@@ -112,14 +102,14 @@ test("pre-boil entries give the efficiency, and a bad one survives a change of t
 
 test("a denied camera links to the system's settings", async () => {
   picker.isCameraAllowed = false;
-  await open("Mash");
+  await openPhase("Mash");
   await tap("Camera");
   expect(screen.getByRole("button", { name: "Open settings" })).toBeOnTheScreen();
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
 test("a photo is kept as a small JPEG, and deleting its recipe leaves no row, photo or alert", async () => {
-  await open("Boil");
+  await openPhase("Boil");
   await tap("Start boil");
   await tap("Gallery");
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: ["images"] });

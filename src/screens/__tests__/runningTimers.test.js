@@ -1,0 +1,93 @@
+import { act, screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect } from "react";
+import { control, openTab, passTime, relaunch, tap } from "../../../test/app";
+import { digits, goHome, minutesAway, openPhase, tapAndConfirm } from "../../../test/brewDay";
+import { scheduler } from "../../../test/standIns/notifications";
+
+let isAwake;
+
+function useRecordedKeepAwake() {
+  useEffect(() => {
+    isAwake = true;
+    return () => (isAwake = false);
+  }, []);
+}
+
+beforeEach(async () => {
+  isAwake = false;
+  useKeepAwake.mockImplementation(useRecordedKeepAwake);
+  await openPhase("Mash");
+});
+
+async function startMashAndBoil() {
+  await tap("Start mash");
+  await openTab("Boil");
+  await tap("Start boil");
+}
+
+/** The native views that `work` redraws, each as its text or else its kind. */
+async function redrawnBy(work) {
+  const views = () => screen.UNSAFE_root.findAll(({ type }) => typeof type === "string");
+  const before = new Set(views().map(({ props }) => props));
+  await work();
+  return views()
+    .filter(({ props }) => !before.has(props))
+    .map(({ type, props }) => (typeof props.children === "string" ? props.children : type));
+}
+
+test("every home tab shows a running timer, which leads back to it", async () => {
+  await tap("Start mash");
+  await goHome();
+  await passTime(5);
+  for (const tab of ["Kit", "Archive", "Tools", "Settings", "Recipes"]) {
+    await openTab(tab);
+    expect(control(/^Mash · Base/)).toHaveTextContent(/2:55$/);
+  }
+  await tap(/^Mash · Base/);
+  await tapAndConfirm("Stop", "Stop timer");
+  await goHome();
+  expect(screen.queryByText("Mash · Base")).toBeNull();
+});
+
+test("a mash and a boil run at once, and each is as it was left after a relaunch", async () => {
+  await startMashAndBoil();
+  expect(minutesAway()).toEqual([2, 3, 44, 45, 59, 60]);
+  await tap("Pause");
+  await passTime(60);
+  await relaunch();
+  expect(minutesAway()).toEqual([1, 2]);
+  expect(control(/^Mash · Base/)).toHaveTextContent(/2:00$/);
+  expect(control(/^Boil · Base/)).toHaveTextContent(/Paused$/);
+  await tap(/^Boil · Base/);
+  expect(digits()).toEqual(["1:00:00"]);
+});
+
+test("tapping an alert while another tab is open goes to the alert's own", async () => {
+  await startMashAndBoil();
+  await passTime(120);
+  await act(async () => scheduler.tap(scheduler.delivered[0]));
+  expect(digits()).toEqual(["1:00"]);
+});
+
+test("the screen stays awake only while a timer runs", async () => {
+  expect(isAwake).toBe(false);
+  await tap("Start mash");
+  expect(isAwake).toBe(true);
+  await tap("Pause");
+  expect(isAwake).toBe(false);
+  await tap("Resume");
+  await goHome();
+  await passTime(179);
+  expect(isAwake).toBe(true);
+  await passTime(1);
+  expect(isAwake).toBe(false);
+});
+
+test("a tick redraws only the clocks", async () => {
+  await openTab("Boil");
+  await tap("Start boil");
+  await passTime(5);
+  // The bar on the home tabs beneath, the big digits, and the time to the next addition.
+  expect(await redrawnBy(() => passTime(1))).toEqual(["59:54", "59:54", "44:54"]);
+});
