@@ -1,0 +1,164 @@
+// The things that happen on a brew day. Each is done to the app and to the model of its timers, and
+// gives the `[timer, things]` that the brewer must be told at once.
+import { baseRecipe, hop } from "../../../test/recipes";
+import { scheduler } from "../../../test/standIns/notifications";
+import { addMinute, markSeen, pause, resume, skipTo } from "../../domain/timerRun";
+import { syncAlerts } from "../alerts";
+import { addRecipe, deleteRecipe, savePlan } from "../recipes";
+import { useSettings } from "../settings";
+import { useStore } from "../store";
+import {
+  changeTimer,
+  chooseWaitBetweenSteps,
+  startFreeTimer,
+  startRecipeTimer,
+  stopTimer,
+} from "../timers";
+import { ModelTimer } from "./timerModel";
+
+const pickFrom = (list, index) => list[index % list.length];
+
+const isLive = (timer) => timer.state !== "finished";
+
+const changed = (timer, make) => [timer, timer.change(make)];
+
+function newHop(day, timeMin) {
+  const id = `Hop${++day.serial}`;
+  return { ...hop({ name: id, timeMin }), id };
+}
+
+const newStep = (day, minutes) => ({ id: `step${++day.serial}`, tempC: day.serial % 100, minutes });
+
+export async function addPlannedRecipe(day, { boilMin, hopTimes, stepMinutes }) {
+  const lines = hopTimes.map((timeMin) => newHop(day, timeMin));
+  const mashSteps = stepMinutes.map((minutes) => newStep(day, minutes));
+  await addRecipe(baseRecipe({ name: `Beer${++day.serial}`, boilMin, lines, mashSteps }));
+}
+
+const chosenRecipe = ({ which }) => pickFrom(Object.values(useStore.getState().recipes), which);
+
+function track(day, timer) {
+  timer.id = useStore.getState().runs.at(-1).id;
+  day.timers.push(timer);
+}
+
+const start = (kind) => async (day, step) => {
+  const recipe = chosenRecipe(step);
+  if (kind === "mash" && !recipe.mashSteps.some(({ minutes }) => minutes > 0)) return [];
+  await startRecipeTimer(recipe.id, kind);
+  if (day.timers.some((timer) => timer.recipeId === recipe.id && timer.kind === kind)) return [];
+
+  const timer = new ModelTimer(`${kind === "mash" ? "Mash" : "Boil"} · ${recipe.name}`, kind);
+  timer.recipeId = recipe.id;
+  track(day, timer);
+  const waits = kind === "mash" && useSettings.getState().waitBetweenSteps;
+  return [[timer, timer.start(recipe, waits)]];
+};
+
+/** A button on a timer that has not finished. */
+const button =
+  (engineChange, modelChange) =>
+  async (day, { which }) => {
+    const timer = pickFrom(day.timers.filter(isLive), which);
+    if (!timer) return [];
+    await changeTimer(timer.id, engineChange(timer));
+    return [changed(timer, () => modelChange(timer))];
+  };
+
+const edit = (changesOf) => async (day, step) => {
+  const recipe = chosenRecipe(step);
+  const plan = { ...recipe, ...changesOf(recipe, step, day) };
+  await savePlan(recipe.id, plan);
+  return day.timers
+    .filter((timer) => timer.recipeId === recipe.id && isLive(timer))
+    .map((timer) => changed(timer, () => timer.plan(plan)));
+};
+
+/** The list with one item changed or, given no `changes`, removed. */
+const withItem = (list, { item }, changes) =>
+  list.flatMap((each) => {
+    if (each !== pickFrom(list, item)) return each;
+    return changes ? { ...each, ...changes } : [];
+  });
+
+export const ACTIONS = {
+  startMash: start("mash"),
+  startBoil: start("boil"),
+  async startFree(day, { seconds }) {
+    const timer = new ModelTimer(`Timer${++day.serial}`, "free");
+    const left = seconds + 1;
+    await startFreeTimer({ label: timer.source, minutes: left / 60 });
+    track(day, timer);
+    return [changed(timer, () => timer.todo.push({ key: "end", what: "time is up", left }))];
+  },
+  pause: button(
+    () => pause,
+    (timer) => (timer.isPaused = true),
+  ),
+  resume: button(
+    () => resume,
+    (timer) => Object.assign(timer, { isPaused: false, isWaiting: false }),
+  ),
+  addMinute: button(
+    () => addMinute,
+    (timer) => timer.shift(60),
+  ),
+  skip: button(
+    (timer) => skipTo(timer.todo[0].key),
+    (timer) => timer.shift(-timer.todo[0].left),
+  ),
+  tickOff: button(
+    () => markSeen,
+    () => {},
+  ),
+  async stop(day, { which }) {
+    const timer = pickFrom(day.timers, which);
+    if (timer) await stopTimer(timer.id);
+    day.timers = day.timers.filter((other) => other !== timer);
+    return [];
+  },
+  async toggleWait(day) {
+    const waitsBetweenSteps = !useSettings.getState().waitBetweenSteps;
+    await chooseWaitBetweenSteps(waitsBetweenSteps);
+    return day.timers
+      .filter((timer) => timer.kind === "mash")
+      .map((timer) =>
+        changed(timer, () => Object.assign(timer, { waitsBetweenSteps, isWaiting: false })),
+      );
+  },
+  changeTimes: edit(({ lines, mashSteps }, step) => ({
+    lines: withItem(lines, step, { timeMin: step.minutes }),
+    mashSteps: withItem(mashSteps, step, { minutes: step.minutes }),
+  })),
+  changeLengths: edit(({ mashSteps }, step) => ({
+    boilMin: step.minutes + 1,
+    mashSteps: withItem(mashSteps, step, { minutes: 1 }),
+  })),
+  changeDetails: edit(({ lines, mashSteps }, step) => ({
+    lines: withItem(lines, step, {
+      amount: 0.05,
+      use: pickFrom(["boil", "whirlpool"], step.minutes),
+    }),
+    mashSteps: withItem(mashSteps, step, { tempC: 78 }),
+  })),
+  addItems: edit(({ lines, mashSteps }, { minutes }, day) => ({
+    lines: [...lines, newHop(day, minutes)],
+    mashSteps: [...mashSteps, newStep(day, minutes)],
+  })),
+  removeItems: edit(({ lines, mashSteps }, step) => ({
+    lines: withItem(lines, step),
+    mashSteps: withItem(mashSteps, step),
+  })),
+  async deleteRecipe(day, step) {
+    const { id } = chosenRecipe(step);
+    await deleteRecipe(id);
+    day.timers = day.timers.filter((timer) => timer.recipeId !== id);
+    await addPlannedRecipe(day, { boilMin: 5, hopTimes: [5, 1], stepMinutes: [2, 1] });
+    return [];
+  },
+  async breakOrRepairScheduler() {
+    scheduler.isBroken = !scheduler.isBroken;
+    await syncAlerts();
+    return [];
+  },
+};
