@@ -196,7 +196,7 @@ test(`in ${SEQUENCES} brew days no alert is lost, doubled or left behind, and no
   const [emptyDatabase, met] = [sqlite.db.export(), new Set()];
   await fc.assert(
     fc.asyncProperty(anyDay, (day) => brewDay(day, { emptyDatabase, met })),
-    { seed: 1, numRuns: SEQUENCES, endOnFailure: true },
+    { seed: 1, numRuns: SEQUENCES },
   );
   expect(met).toEqual(
     new Set(["running", "paused", "waiting", "finished", "failure", "too many alerts"]),

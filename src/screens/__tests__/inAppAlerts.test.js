@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
 import { Linking } from "react-native";
-import { passTime, setAppState, tap } from "../../../test/app";
+import { openTab, passTime, setAppState, tap, type } from "../../../test/app";
 import {
   digits,
   goHome,
@@ -44,6 +44,16 @@ test("after time away, each timer says how things stand now", async () => {
   await setAppState("active");
   expect(screen.getByText("In 20 seconds: mash ends. Now: time is up")).toBeOnTheScreen();
   expect(screen.getByText("Mash · Base, Sparge water")).toBeOnTheScreen();
+});
+
+test("an edit that brings two timers due announces both", async () => {
+  await openTab("Boil");
+  await tap("Start boil");
+  await tap("Edit recipe");
+  await type("Left in boil (min), Cascade", "60");
+  await type("Time (min), step 1", "1");
+  await tap("Save");
+  expect(screen.getByText("In 1 minute: mash ends. Add now: 30 g Cascade")).toBeOnTheScreen();
 });
 
 test("stopping a timer takes its alert away", async () => {
