@@ -51,24 +51,22 @@ export async function saveScaled(scaled) {
   dropDrafts(`${scaled.id}/mashWaterL`);
 }
 
-export const saveSession = (id, changes) =>
+/** Stores `values` with `write` and, in the same transaction, moves on to any status `reached`. */
+const saveStage = (id, write, values, reached) =>
   commitRecipe(id, async (db) => {
-    await writeSession(db, id, changes);
-    const isPreBoilEntry = (changes.preBoilL ?? changes.preBoilSG) != null;
-    if (isPreBoilEntry) await advanceStatus(db, id, "brewing", nowIso());
+    await write(db, id, values);
+    if (reached) await advanceStatus(db, id, reached, nowIso());
   });
+
+export function saveSession(id, changes) {
+  const isPreBoilEntry = (changes.preBoilL ?? changes.preBoilSG) != null;
+  return saveStage(id, writeSession, changes, isPreBoilEntry && "brewing");
+}
 
 export const saveBottling = ({ id, session }, bottling) =>
-  commitRecipe(id, async (db) => {
-    await writeSession(db, id, { ...bottling, bottledAt: session.bottledAt ?? nowIso() });
-    await advanceStatus(db, id, "bottled", nowIso());
-  });
+  saveStage(id, writeSession, { ...bottling, bottledAt: session.bottledAt ?? nowIso() }, "bottled");
 
-export const saveTasting = (id, tasting) =>
-  commitRecipe(id, async (db) => {
-    await writeTasting(db, id, tasting);
-    await advanceStatus(db, id, "tasted", nowIso());
-  });
+export const saveTasting = (id, tasting) => saveStage(id, writeTasting, tasting, "tasted");
 
 export async function deleteRecipe(id) {
   let notes;

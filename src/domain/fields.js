@@ -13,6 +13,8 @@ const percent = (label, min, max) => number(label, "percent", min, max);
 
 export const optional = (field) => ({ ...field, optional: true });
 
+export const required = (field) => ({ ...field, optional: false });
+
 export const FIELDS = {
   name: { label: "Name", maxLength: 200 },
   note: optional({ label: "Notes", maxLength: 20000, multiline: true }),
@@ -61,9 +63,6 @@ export const FIELDS = {
   warmestC: temperature("Highest temperature since fermentation ended"),
   co2Vol: number("Target CO₂", "co2", 0, 5),
 
-  sampleC: temperature("Sample temperature"),
-  wortVolume: volume("Wort volume"),
-  water: number("Water added", "volume", 0, 10000),
   calibrationC: temperature("Calibration temperature"),
   ibu: optional(number("Bitterness (IBU)", "count", 0, 1000)),
   newBatchL: volume("New batch volume"),

@@ -2,7 +2,7 @@ import { Results } from "../../components/Facts";
 import { Page } from "../../components/Page";
 import { actualAbv } from "../../domain/batch";
 import { dilute } from "../../domain/dilution";
-import { FIELDS } from "../../domain/fields";
+import { FIELDS, required } from "../../domain/fields";
 import { apparentAttenuationPct } from "../../domain/gravity";
 import { correctedGravity, DEFAULT_CALIBRATION_C } from "../../domain/hydrometer";
 import { DEFAULT_CO2_VOL } from "../../domain/priming";
@@ -35,14 +35,23 @@ function calculator({ title, fields, initial = {}, read = readerOf(fields), resu
 
 export const HydrometerTool = calculator({
   title: "Hydrometer",
-  fields: { sg: FIELDS.sg, tempC: FIELDS.sampleC, calibrationC: FIELDS.calibrationC },
+  fields: {
+    sg: FIELDS.sg,
+    tempC: required(FIELDS.preBoilTempC),
+    calibrationC: FIELDS.calibrationC,
+  },
   initial: { calibrationC: DEFAULT_CALIBRATION_C },
   results: { "Corrected gravity": (sample) => statText("og", correctedGravity(sample)) },
 });
 
 export const DilutionTool = calculator({
   title: "Dilution",
-  fields: { litres: FIELDS.wortVolume, og: FIELDS.sg, waterL: FIELDS.water, ibu: FIELDS.ibu },
+  fields: {
+    litres: { ...required(FIELDS.wortL), label: "Wort volume" },
+    og: FIELDS.sg,
+    waterL: required(FIELDS.waterAddedL),
+    ibu: FIELDS.ibu,
+  },
   results: {
     "New volume": (wort, units) => quantityText(dilute(wort).litres, "volume", units),
     "New gravity": (wort) => statText("og", dilute(wort).og),
