@@ -1,15 +1,18 @@
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
-const GRAVITY_WITHOUT_POINT = /^(1\d{3}|0?9\d{2})$/;
+const GRAVITY_WITHOUT_POINT = /^(1\s?\d{3}|0?9\d{2})$/;
+const INVISIBLE = /[\0\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Pasted text often carries direction marks and zero-width characters, which cannot be seen. */
+export const visibleText = (text) => text.replace(INVISIBLE, "").trim();
 
 /** Keypads in some languages type their own digits, minus sign and separator. */
-const inAscii = (text) =>
-  String(text ?? "")
+export const inAscii = (text) =>
+  visibleText(String(text ?? ""))
     .replace(/[\uff0b-\uff19]/g, (wide) => wide.normalize("NFKC"))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace("\u066b", ".")
-    .replace("\u2212", "-")
-    .trim();
+    .replace("\u2212", "-");
 
 /** "1,250" is 1.25 where the comma is the decimal mark, and could be 1250 anywhere else. */
 export const isAmbiguous = (text, { decimalComma = false } = {}) =>
@@ -24,8 +27,9 @@ export function parseDecimal(text, locale) {
   return Number.isFinite(value) ? value + 0 : null;
 }
 
-/** Reads "1.050", "1,050" and "1050" alike. */
+/** Reads "1.050", "1,050", "1 050" and "1050" alike. */
 export function parseGravity(text) {
-  const value = parseDecimal(text, { decimalComma: true });
-  return GRAVITY_WITHOUT_POINT.test(inAscii(text)) ? value / 1000 : value;
+  const typed = inAscii(text);
+  if (GRAVITY_WITHOUT_POINT.test(typed)) return Number(typed.replace(/\s/, "")) / 1000;
+  return parseDecimal(typed, { decimalComma: true });
 }

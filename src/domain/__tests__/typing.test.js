@@ -54,3 +54,44 @@ describe.each(["metric", "us"])("in %s units", (units) => {
     },
   );
 });
+
+const readMetric = (name, text) => readField(FIELDS[name], text, { units: "metric" });
+
+test.each([
+  ["sg", "1.050 ", 1.05],
+  ["sg", "1 050", 1.05],
+  ["sg", "1\u202f050", 1.05],
+  ["sg", "\u202a1.050\u202c\n", 1.05],
+  ["batchL", "\u00a020,5\u2009", 20.5],
+  ["batchL", "\u200e20\u200b", 20],
+  ["batchL", "２０．５", 20.5],
+  ["batchL", "٢٠٫٥", 20.5],
+  ["batchL", "0.01", 0.01],
+  ["preBoilL", "\u200b", null],
+  ["name", " Pale\r\nale ", "Pale ale"],
+  ["name", "👨‍🍳 Kölsch", "👨‍🍳 Kölsch"],
+  ["note", "before\0 after\n", "before after\n"],
+  ["note", "cut \ud83c, whole 🍺", "cut \ufffd, whole 🍺"],
+])("%s typed as %j is %j", (name, text, value) => {
+  expect(readMetric(name, text)).toEqual({ value });
+});
+
+test.each([
+  ["mass", "4.5kg", "Type just the number, without a unit."],
+  ["tempC", "20 °C", "Type just the number, without a unit."],
+  ["alphaPct", "5,5%", "Type just the number, without a unit."],
+  ["mass", "1/2", "Type a fraction as a decimal, such as 0.5."],
+  ["mass", "1½", "Type a fraction as a decimal, such as 0.5."],
+  ["batchL", "1\u00a0250", "Type the number without spaces."],
+  ["batchL", "１，２５０", "The comma could mean two things. Type 1.250 or 1250."],
+  ["batchL", "about 20", "Enter just a number, such as 4.5."],
+  ["batchL", "1e-320", "Enter just a number, such as 4.5."],
+  ["batchL", "0.000001", "Enter at least 0.01."],
+  ["sg", "50", "Enter a specific gravity, such as 1.050, not points or Plato."],
+  ["sg", "12.5", "Enter a specific gravity, such as 1.050, not points or Plato."],
+  ["sg", "1.5", "Enter 0.990 to 1.200."],
+  ["sg", "SG 1.050", "Enter a gravity, such as 1.050."],
+  ["name", "\u200b \0", "Enter a name."],
+])("%s typed as %j says: %s", (name, text, error) => {
+  expect(readMetric(name, text)).toEqual({ error });
+});
