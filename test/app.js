@@ -67,3 +67,19 @@ export async function launchWith(...recipes) {
   await launch();
   return ids;
 }
+
+/** Taps each of these buttons in turn. */
+export async function tapThrough(...names) {
+  for (const name of names) await tap(name);
+}
+
+/** Types each text into the field with its label. */
+export async function fillIn(texts) {
+  for (const [label, text] of Object.entries(texts)) await type(label, text);
+}
+
+/** Opens a home tab, then taps each of these buttons in turn. */
+export async function openFromTab(tab, ...names) {
+  await openTab(tab);
+  await tapThrough(...names);
+}
