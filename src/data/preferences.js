@@ -10,17 +10,25 @@ export const DEFAULT_SETTINGS = { units: "metric", defaultEffPct: 75, waitBetwee
 const PARSERS = {
   units: (text) => Object.keys(UNIT_SYSTEMS).find((units) => units === text),
   defaultEffPct: (text) => readField(FIELDS.defaultEffPct, text, { units: "metric" }).value,
-  waitBetweenSteps: (text) => text === "true",
+  waitBetweenSteps: (text) => [true, false].find((isOn) => String(isOn) === text),
 };
 
 const PHOTO_TARGET_KEY = "photoTarget";
 
+/** The `settings` that are stored, and the keys of any that are `damaged`. */
 export async function readSettings() {
-  const stored = await AsyncStorage.multiGet(Object.keys(DEFAULT_SETTINGS));
-  return Object.fromEntries(
-    stored.map(([key, text]) => [key, PARSERS[key](text) ?? DEFAULT_SETTINGS[key]]),
-  );
+  const pairs = await AsyncStorage.multiGet(Object.keys(DEFAULT_SETTINGS));
+  const settings = {};
+  const damaged = [];
+  for (const [key, text] of pairs.filter(([, stored]) => stored != null)) {
+    const value = PARSERS[key](text);
+    if (value === undefined) damaged.push(key);
+    else settings[key] = value;
+  }
+  return { settings, damaged };
 }
+
+export const forgetSettings = (keys) => AsyncStorage.multiRemove(keys);
 
 export const writeSetting = (key, value) => AsyncStorage.setItem(key, String(value));
 
