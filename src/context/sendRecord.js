@@ -17,7 +17,11 @@ export async function sendRecord({ recipe, journal, units }) {
 
   if (await canMail()) {
     const attachments = [...photos.values()];
-    await composeMail({ subject: recipe.name, body: reportText(sections), attachments });
+    const attached = sections.map((section) => ({
+      ...section,
+      photoNames: section.photoNames.filter((name) => photos.has(name)),
+    }));
+    await composeMail({ subject: recipe.name, body: reportText(attached), attachments });
   } else {
     const photoData = new Map();
     for (const name of photos.keys()) photoData.set(name, await photoDataUri(name));
