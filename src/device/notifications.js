@@ -35,25 +35,33 @@ export async function alertPermission({ ask }) {
   return permission.granted && !isChannelOff ? "granted" : "denied";
 }
 
+// A force-stop on Android erases the app's alarms, yet the library goes on listing them.
+const scheduledSinceLaunch = new Set();
+
+/** Those from before this launch come without their text, so that they are scheduled afresh. */
 export async function pendingNotifications() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.map(({ identifier, content: { title, body } }) => ({
-    id: identifier,
-    title,
-    body,
-  }));
+  return requests.map(({ identifier: id, content: { title, body } }) =>
+    scheduledSinceLaunch.has(id) ? { id, title, body } : { id },
+  );
+}
+
+/** A date that has passed when it reaches the system is rejected on iOS and dropped on Android. */
+function timingOf(date) {
+  const { DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
+  const msAhead = date - Date.now();
+  if (msAhead <= 0) return {};
+  return msAhead < 1000 ? { type: TIME_INTERVAL, seconds: 1 } : { type: DATE, date };
 }
 
 /** Replaces any pending one with the same id. One whose time has come is shown at once. */
-export function scheduleNotification({ id, fireAt, title, body, data }) {
-  const date = fireAt * 1000;
-  // A date in the past is rejected on iOS and silently dropped on Android.
-  const when = date > Date.now() && { type: Notifications.SchedulableTriggerInputTypes.DATE, date };
-  return Notifications.scheduleNotificationAsync({
+export async function scheduleNotification({ id, fireAt, title, body, data }) {
+  await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data, sound: true, interruptionLevel: "timeSensitive" },
-    trigger: { ...when, channelId: CHANNEL_ID },
+    trigger: { ...timingOf(fireAt * 1000), channelId: CHANNEL_ID },
   });
+  scheduledSinceLaunch.add(id);
 }
 
 export const cancelNotification = (id) => Notifications.cancelScheduledNotificationAsync(id);

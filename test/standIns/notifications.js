@@ -1,5 +1,7 @@
-// expo-notifications as a recording scheduler that behaves like the phones: it rejects past dates
-// and keeps only the soonest 64.
+// expo-notifications as a recording scheduler that behaves like the phones: a past date is rejected
+// on iOS and dropped on Android, and, as on iOS, only the soonest 64 are kept.
+import { Platform } from "react-native";
+
 export * from "../../node_modules/expo-notifications/src/NotificationChannelManager.types";
 export * from "../../node_modules/expo-notifications/src/Notifications.types";
 
@@ -44,13 +46,13 @@ function remove(id) {
 
 export const scheduleNotificationAsync = jest.fn(async ({ identifier, content, trigger }) => {
   if (scheduler.isBroken) throw new Error("The scheduler is out of order.");
-  if (trigger.date <= Date.now()) throw new Error("The date is in the past.");
-  const { title, body, data } = content;
+  const isPast = trigger.date <= Date.now();
+  if (isPast && Platform.OS === "ios") throw new Error("The date is in the past.");
   remove(identifier);
-  scheduler.held = [
-    ...scheduler.held,
-    { id: identifier, fireAt: trigger.date ?? Date.now(), title, body, data },
-  ]
+  if (isPast) return identifier;
+  const { title, body, data } = content;
+  const fireAt = trigger.date ?? Date.now() + (trigger.seconds ?? 0) * 1000;
+  scheduler.held = [...scheduler.held, { id: identifier, fireAt, title, body, data }]
     .sort((a, b) => a.fireAt - b.fireAt)
     .slice(0, MAX_PENDING);
   return identifier;
@@ -71,7 +73,9 @@ export const requestPermissionsAsync = jest.fn(async () => {
   return scheduler.permission;
 });
 
-export const setNotificationChannelAsync = jest.fn(async (id, channel) => ({ id, ...channel }));
+export const setNotificationChannelAsync = jest.fn(async (id, channel) =>
+  Platform.OS === "android" ? { id, ...channel } : null,
+);
 
 export function setNotificationHandler(handler) {
   scheduler.handler = handler;
