@@ -21,12 +21,17 @@ async function reencoded({ uri, width, height }) {
 
 const photoFrom = (result) => (result?.assets?.length ? reencoded(result.assets[0]) : null);
 
+/** Up to Android 9, opening the camera asks for storage too, and rejects if that is refused. */
+function rethrowAsDenied(error) {
+  throw error.code === "ERR_USER_REJECTED_PERMISSIONS" ? new CameraDeniedError() : error;
+}
+
 /** A temporary JPEG's URI, or null if the brewer cancels. The system's gallery needs no permission. */
 export async function pickPhoto(source) {
   if (source === "gallery") return photoFrom(await ImagePicker.launchImageLibraryAsync(OPTIONS));
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new CameraDeniedError();
-  return photoFrom(await ImagePicker.launchCameraAsync(OPTIONS));
+  return photoFrom(await ImagePicker.launchCameraAsync(OPTIONS).catch(rethrowAsDenied));
 }
 
 /** The photo that was being picked when Android killed the app, or null. */

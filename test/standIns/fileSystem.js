@@ -48,8 +48,10 @@ export class File {
     disk.files.set(this.uri, content);
   }
   async move(destination) {
+    if (destination.exists) throw new Error("The destination exists.");
     destination.write(contentOf(this));
     this.delete();
+    this.uri = destination.uri;
   }
   async base64() {
     return Buffer.from(contentOf(this)).toString("base64");

@@ -15,4 +15,10 @@ export const requestCameraPermissionsAsync = jest.fn(async () => ({
 }));
 export const launchCameraAsync = jest.fn(async () => picker.result);
 export const launchImageLibraryAsync = jest.fn(async () => picker.result);
-export const getPendingResultAsync = async () => picker.pendingResult;
+
+/** Android hands over an interrupted result only once. */
+export async function getPendingResultAsync() {
+  const { pendingResult } = picker;
+  picker.pendingResult = null;
+  return pendingResult;
+}
