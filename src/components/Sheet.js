@@ -1,12 +1,19 @@
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, gutter, radius, type } from "../theme";
 
 /** A dialog: a title, content that scrolls, and a row of buttons. Mount it to show it. */
 export function Sheet({ title, onDismiss, buttons, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  // On iOS, Paper would take a percentage of the dialog's own height and cut its content short.
+  const maxHeight = 0.9 * (useWindowDimensions().height - top - bottom);
+  // Paper's Modal is an ordinary view, so an open keyboard would cover its buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Modal visible onDismiss={onDismiss} contentContainerStyle={styles.sheet}>
+      <Modal visible onDismiss={onDismiss} contentContainerStyle={[styles.sheet, { maxHeight }]}>
         <View role="dialog" aria-modal aria-label={title} style={styles.content}>
           <Text role="heading" numberOfLines={3} style={type.heading}>
             {title}
@@ -21,7 +28,6 @@ export function Sheet({ title, onDismiss, buttons, children }) {
 
 const styles = StyleSheet.create({
   sheet: {
-    maxHeight: "90%",
     marginHorizontal: gutter.header,
     padding: gutter.header,
     borderRadius: radius.card,
