@@ -7,6 +7,30 @@ const {
   withEntitlementsPlist,
 } = require("expo/config-plugins");
 
+// Libraries' own manifests add these, for features that the app never calls.
+const UNUSED = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  // The install referrer, through expo-notifications' dependency on expo-application.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // Launcher badges, through expo-notifications' dependency on ShortcutBadger.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const PERMISSIONS = [
   // Without these, Android 12 and later may deliver an alert up to an hour late.
   { "android:name": "android.permission.USE_EXACT_ALARM" },
@@ -17,7 +41,7 @@ const PERMISSIONS = [
     "android:maxSdkVersion": "28",
     "tools:replace": "android:maxSdkVersion",
   },
-  { "android:name": "android.permission.READ_EXTERNAL_STORAGE", "tools:node": "remove" },
+  ...UNUSED.map((name) => ({ "android:name": name, "tools:node": "remove" })),
 ];
 
 // Development builds need these to reach Metro, so only the release manifest removes them.
