@@ -36,11 +36,14 @@ export const changeTimer = (id, change) => commitRuns(changeRuns((run) => run.id
 export const stopTimer = (id) => commitRuns((db) => deleteRunRow(db, id));
 
 export async function chooseWaitBetweenSteps(isOn) {
-  await changeSetting("waitBetweenSteps", isOn);
-  await commitRuns(
-    changeRuns(
-      (run) => run.kind === "mash",
-      (run, now) => setWaitBetweenSteps(run, now, isOn),
-    ),
+  const changeMashes = changeRuns(
+    (run) => run.kind === "mash",
+    (run, now) => setWaitBetweenSteps(run, now, isOn),
   );
+  await changeSetting("waitBetweenSteps", isOn);
+  // The setting is stored apart from the runs, so no transaction takes it back.
+  await commitRuns(changeMashes).catch(async (error) => {
+    await changeSetting("waitBetweenSteps", !isOn);
+    throw error;
+  });
 }

@@ -35,9 +35,13 @@ export const read = (query) => enqueue(() => query(connection));
 /** Runs `work(db)` all or nothing, and resolves to its result once it is committed. */
 export const transaction = (work) =>
   enqueue(async () => {
-    let result;
-    await connection.withTransactionAsync(async () => {
-      result = await work(connection);
-    });
-    return result;
+    let working;
+    try {
+      await connection.withTransactionAsync(() => (working = work(connection)));
+    } catch (error) {
+      // On a full disk SQLite rolls back by itself, and the library's ROLLBACK then hides the cause.
+      await working;
+      throw error;
+    }
+    return working;
   });

@@ -1,7 +1,8 @@
 // An entry is what a form holds for a field: a string once the brewer has typed in it, and the
 // stored number (or null) until then. So an untouched field is never rounded or converted.
 import { clamp } from "../utils/numbers.js";
-import { inAscii, isAmbiguous, parseDecimal, parseGravity, visibleText } from "./typedNumber.js";
+import { visibleText } from "../utils/text.js";
+import { inAscii, isAmbiguous, parseDecimal, parseGravity } from "./typedNumber.js";
 import { numberText, quantityText, toStored, unitSymbol } from "./units.js";
 
 /** Formulas divide by what must be above 0, and overflow on the way down to it. */

@@ -1,10 +1,8 @@
+import { visibleText } from "../utils/text.js";
+
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const GRAVITY_WITHOUT_POINT = /^(1\s?\d{3}|0?9\d{2})$/;
-const INVISIBLE = /[\0\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-
-/** Pasted text often carries direction marks and zero-width characters, which cannot be seen. */
-export const visibleText = (text) => text.replace(INVISIBLE, "").trim();
 
 /** Keypads in some languages type their own digits, minus sign and separator. */
 export const inAscii = (text) =>

@@ -1,11 +1,14 @@
-const PUNCTUATION = /[\s!-/:-@[-`{-~‐-‧°®™·]+/g;
+import { visibleText } from "./text.js";
+
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f\ufe0f'’]/g;
+const PUNCTUATION = /[\s!-/:-@[-`{-~‐-‧°®™·«»¡¿\u2212\u2600-\u27bf\u3001\u3002\ud800-\udfff]+/g;
 const SPELLED_OUT = { ä: "ae", ö: "oe", ü: "ue" };
 
 const fold = (text) =>
-  text
+  visibleText(text)
     .toLowerCase()
     .normalize("NFKD")
-    .replace(/[\u0300-\u036f'’]/g, "")
+    .replace(ACCENTS_AND_APOSTROPHES, "")
     .replace(/ß/g, "ss");
 
 const wordsOf = (text) => fold(text).split(PUNCTUATION).filter(Boolean);

@@ -1,6 +1,10 @@
 // The part of expo-sqlite that the app uses, on real SQLite (sql.js) in memory.
 import { readFileSync } from "node:fs";
+import { TextDecoder } from "node:util";
 import initSqlJs from "sql.js";
+
+// Under the phone presets sql.js would take Expo's polyfill, which is many times slower.
+globalThis.TextDecoder = TextDecoder;
 
 const engine = initSqlJs({
   wasmBinary: readFileSync(require.resolve("sql.js/dist/sql-wasm.wasm")),

@@ -53,7 +53,13 @@ async function listening(work) {
   const result = await work();
   await settle();
   stopListening();
-  return { result, inApp: inApp.sort(), byPhone: scheduler.delivered.splice(0).map(fromPhone) };
+  // An alert set less than a second ahead comes within its second, rather than at the start of it.
+  const inThisSecond = scheduler.pending.filter(({ fireAt }) => fireAt < (second() + 1) * 1000);
+  const heard = [
+    ...scheduler.delivered.splice(0),
+    ...scheduler.held.splice(0, inThisSecond.length),
+  ];
+  return { result, inApp: inApp.sort(), byPhone: heard.map(fromPhone) };
 }
 
 async function launch(day) {

@@ -74,6 +74,19 @@ test.each([
   expect(searchLibrary(recipes, { query })[0].style.name).toMatch(styleName);
 });
 
+test.each([
+  "\u200eirish stout\u200f",
+  "irish\u200b stout",
+  "ir\u00adish stout",
+  "irish stout\0",
+  "«irish stout»",
+  "STOUT, Irish 🍺",
+])("the pasted query %j finds what the clean one does", (query) => {
+  const clean = searchLibrary(recipes, { query: "irish stout" });
+  expect(clean).toHaveLength(4);
+  expect(searchLibrary(recipes, { query })).toEqual(clean);
+});
+
 test("searching for citra finds every recipe with that hop", () => {
   const hopped = recipes.filter(({ lines }) => lines.some(({ name }) => name === "Citra"));
   expect(hopped).not.toEqual([]);

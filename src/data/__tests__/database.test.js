@@ -50,6 +50,15 @@ test("a failed write rolls back", async () => {
   expect(sqlite.dump()).toEqual(before);
 });
 
+test("a write that SQLite rolls back by itself reports its own cause", async () => {
+  await openDatabase();
+  const fillDisk = async (db) => {
+    await db.execAsync("ROLLBACK");
+    throw new Error("database or disk is full");
+  };
+  await expect(transaction(fillDisk)).rejects.toThrow("database or disk is full");
+});
+
 test("deleting a recipe leaves only the brewer's ingredients", async () => {
   await openDatabase();
   await transaction((db) => deleteRecipeRows(db, "r"));

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { launch, launchWith, openFromTab, tap, tapThrough, type } from "../../../test/app";
+import { control, launch, launchWith, openFromTab, tap, tapThrough, type } from "../../../test/app";
 import { saveThroughFailures, submitThroughFailures } from "../../../test/failingWrites";
 import { baseRecipe } from "../../../test/recipes";
 import { disk } from "../../../test/standIns/fileSystem";
@@ -136,4 +136,17 @@ describe("whichever statement fails, nothing is half saved by", () => {
       recipes: [{ status: "tasted" }],
     });
   });
+});
+
+test("Wait between steps stays off when the running mash cannot be changed", async () => {
+  await launchWith(baseRecipe());
+  await tapThrough("Base", "Open Mash", "Start mash");
+  await saveThroughFailures(
+    async () => {
+      expect(control("Wait between steps", "switch")).not.toBeChecked();
+      await tap("Wait between steps", "switch");
+    },
+    { error: /could not be saved/ },
+  );
+  expect(control("Wait between steps", "switch")).toBeChecked();
 });
