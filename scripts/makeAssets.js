@@ -1,7 +1,14 @@
 // Draws the app's icons and synthesises its chime.
 import { writeFileSync } from "node:fs";
 import { launchChromium } from "../e2e/support/chromium.js";
-import { GLASS } from "../src/constants/glass.js";
+
+/** A pint glass in a 50 × 50 box. */
+const GLASS = {
+  beer: "M12.9 13h24.2l-3 30.6a2.6 2.6 0 0 1-2.6 2.4h-13a2.6 2.6 0 0 1-2.6-2.4z",
+  outline: "M12 4h26l-3.9 39.6a2.6 2.6 0 0 1-2.6 2.4h-13a2.6 2.6 0 0 1-2.6-2.4z",
+  shine: "M17.3 17.5l1.9 22",
+  foamColour: "#FFF8E7",
+};
 
 const AMBER_GLASS = `<path d="${GLASS.outline}" fill="${GLASS.foamColour}"/>
   <path d="${GLASS.beer}" fill="#F0A218"/>

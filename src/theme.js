@@ -12,6 +12,7 @@ export const colors = {
   paleBlue: "#D0EBFF",
   skyBlue: "#A5D8FF",
   brightBlue: "#74C0FC",
+  foam: "#FFF8E7",
   amber: "#F59F00",
   green: "#40C057",
   backdrop: "rgba(0,0,0,0.4)",

@@ -1,26 +1,38 @@
 import { memo } from "react";
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
-import { GLASS } from "../constants/glass";
+import { StyleSheet, View } from "react-native";
 import { shadeOf } from "../context/catalogue";
 import { colourName } from "../domain/colour";
 import { colors } from "../theme";
 
+const sheets = new Map();
+
+/** The glass takes up a square of `size`, and is drawn in fiftieths of it. */
+function stylesFor(size) {
+  const unit = size / 50;
+  const foot = (radius) => ({ borderBottomLeftRadius: radius, borderBottomRightRadius: radius });
+  return StyleSheet.create({
+    glass: {
+      width: 28 * unit,
+      height: 42 * unit,
+      marginHorizontal: 11 * unit,
+      marginVertical: 4 * unit,
+      paddingTop: 8 * unit,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: 2 * unit,
+      ...foot(9 * unit),
+      backgroundColor: colors.foam,
+    },
+    beer: { flex: 1, ...foot(9 * unit - 1) },
+  });
+}
+
 /** The swatch: a glass of beer in the shade for `srm`. */
 export const BeerGlass = memo(function BeerGlass({ srm, size = 50 }) {
+  const styles = sheets.get(size) ?? sheets.set(size, stylesFor(size)).get(size);
   return (
-    <View accessible role="img" aria-label={`${colourName(srm)} beer`}>
-      <Svg width={size} height={size} viewBox="0 0 50 50">
-        <Path d={GLASS.outline} fill={GLASS.foamColour} stroke={colors.border} strokeWidth={1.2} />
-        <Path d={GLASS.beer} fill={shadeOf(srm)} />
-        <Path
-          d={GLASS.shine}
-          stroke="#FFFFFF"
-          strokeOpacity={0.35}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-        />
-      </Svg>
+    <View accessible role="img" aria-label={`${colourName(srm)} beer`} style={styles.glass}>
+      <View style={[styles.beer, { backgroundColor: shadeOf(srm) }]} />
     </View>
   );
 });

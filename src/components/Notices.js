@@ -9,6 +9,7 @@ export function Notice({ tone = "info", title, text, action }) {
   return (
     <View
       role={tone === "info" ? undefined : "alert"}
+      aria-live={tone === "info" ? undefined : "polite"}
       style={[styles.notice, { backgroundColor: fill }]}
     >
       {title ? <Text style={[type.heading, { color }]}>{title}</Text> : null}

@@ -1,7 +1,8 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, gutter, layout, type } from "../theme";
+import { FormScrollView } from "./FormScrollView";
 import { TitleBar } from "./TitleBar";
 
 /** Fills the screen down to the home bar. The tab bar does that for the home tabs. */
@@ -14,17 +15,15 @@ export function Screen({ isHome, children }) {
   );
 }
 
-/** Scrolls, and keeps the focused field and its message above the keyboard. */
 export function Body({ style, children }) {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={64}
+    <FormScrollView
       keyboardShouldPersistTaps="handled"
       style={layout.page}
       contentContainerStyle={[styles.body, style]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 
@@ -51,6 +50,9 @@ export function Section({ title, children }) {
     </View>
   );
 }
+
+/** Draws its children just after the rest of the page, so that a long page opens as fast as a short. */
+export const BelowTheFold = ({ children }) => (useDeferredValue(true, false) ? children : null);
 
 /** Lets rows run to the edges of a `Body`. */
 export function FullWidth({ children }) {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { colors, gutter, radius, type } from "../theme";
 import { Touchable } from "./Touchable";
@@ -42,7 +43,13 @@ export function Choice({ label, options, value, onChange }) {
 }
 
 /** Any of `options`: under a label, or with `inStrip` in one line that scrolls sideways. */
-export function MultiChoice({ label, options, values, onChange, inStrip }) {
+export const MultiChoice = memo(function MultiChoice({
+  label,
+  options,
+  values,
+  onChange,
+  inStrip,
+}) {
   const isOn = (key) => values.includes(key);
   const toggle = (key) => onChange(isOn(key) ? values.filter((v) => v !== key) : [...values, key]);
   const pills = pillsFor(options, "checkbox", isOn, toggle);
@@ -65,7 +72,7 @@ export function MultiChoice({ label, options, values, onChange, inStrip }) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", columnGap: 8 },

@@ -6,7 +6,7 @@ import { colors, gutter, layout, type } from "../theme";
 import { BeerGlass } from "./BeerGlass";
 import { ActionButton } from "./Buttons";
 import { Bullets, FactList } from "./Facts";
-import { FullWidth, Section } from "./Page";
+import { BelowTheFold, FullWidth, Section } from "./Page";
 import { PillList } from "./Pills";
 
 /** The top of a details page: name, glass, pills and a switch between unit systems. */
@@ -35,32 +35,35 @@ export function RecipeHeading({ name, subtitle, srm, pills, units, onChangeUnits
   );
 }
 
-/** Rows from `describeLines`, from edge to edge with their amounts at the right. */
-export function LineRows({ rows }) {
+const LineRow = memo(function LineRow({ name, detail, amount }) {
   return (
-    <FullWidth>
-      {rows.map(({ key, name, detail, amount }) => (
-        <View key={key} style={[layout.row, styles.line]}>
-          <View style={layout.fill}>
-            <Text style={type.row}>{name}</Text>
-            {detail ? <Text style={[type.small, styles.detail]}>{detail}</Text> : null}
-          </View>
-          <Text style={[type.label, type.figures]}>{amount}</Text>
-        </View>
-      ))}
-    </FullWidth>
+    <View style={[layout.row, styles.line]}>
+      <View style={layout.fill}>
+        <Text style={type.row}>{name}</Text>
+        {detail ? <Text style={[type.small, styles.detail]}>{detail}</Text> : null}
+      </View>
+      <Text style={[type.label, type.figures]}>{amount}</Text>
+    </View>
+  );
+});
+
+/** Rows from `describeLines`, from edge to edge with their amounts at the right. */
+export function LineTable({ title, rows }) {
+  return (
+    <Section title={title}>
+      <FullWidth>
+        {rows.map(({ key, ...row }) => (
+          <LineRow key={key} {...row} />
+        ))}
+      </FullWidth>
+    </Section>
   );
 }
 
-export function IngredientSections({ recipe, units }) {
-  return describeLines(recipe, units).map(({ title, rows }) => (
-    <Section key={title} title={title}>
-      <LineRows rows={rows} />
-    </Section>
-  ));
-}
+export const lineTables = (recipe, units) =>
+  describeLines(recipe, units).map((section) => <LineTable key={section.title} {...section} />);
 
-export function GuideSections({ recipe, units }) {
+function GuideSections({ recipe, units }) {
   const { process, tips } = recipe.guide;
   return (
     <>
@@ -81,18 +84,22 @@ export function GuideSections({ recipe, units }) {
 
 /** All that is needed to shop for a recipe and brew it. */
 export const RecipeSheet = memo(function RecipeSheet({ recipe, units }) {
+  const [first, ...rest] = lineTables(recipe, units);
   return (
     <>
-      <IngredientSections recipe={recipe} units={units} />
-      {recipe.mashSteps.length > 0 && (
-        <Section title={mashTitle(recipe)}>
-          <FactList facts={mashStepFacts(recipe, units)} />
+      {first}
+      <BelowTheFold>
+        {rest}
+        {recipe.mashSteps.length > 0 && (
+          <Section title={mashTitle(recipe)}>
+            <FactList facts={mashStepFacts(recipe, units)} />
+          </Section>
+        )}
+        <Section title="Water and boil">
+          <FactList facts={waterFacts(recipe, units)} />
         </Section>
-      )}
-      <Section title="Water and boil">
-        <FactList facts={waterFacts(recipe, units)} />
-      </Section>
-      {recipe.guide ? <GuideSections recipe={recipe} units={units} /> : null}
+        {recipe.guide ? <GuideSections recipe={recipe} units={units} /> : null}
+      </BelowTheFold>
     </>
   );
 });

@@ -2,4 +2,4 @@
 export { onNotificationTap } from "../device/notifications";
 export { CameraDeniedError } from "../device/photoPicker";
 export { ScreenAwake } from "../device/screenAwake";
-export { openSystemSettings } from "../device/system";
+export { openSystemSettings, usesDecimalComma } from "../device/system";

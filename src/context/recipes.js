@@ -75,7 +75,7 @@ export async function deleteRecipe(id) {
     await deleteRecipeRows(db, id);
   });
   useStore.setState(({ recipes, journals }) => ({
-    recipes: omit(recipes, id),
+    recipes: recipes.filter((recipe) => recipe.id !== id),
     journals: omit(journals, id),
   }));
   dropDrafts(id);

@@ -5,8 +5,8 @@ import { selectIngredients } from "../data/ingredientTable";
 import { selectAllRecipes } from "../data/recipeTable";
 import { selectRuns } from "../data/runTable";
 
-/** `recipes` and `journals` are keyed by recipe id. A journal loads when its recipe is opened. */
-export const useStore = create(() => ({ recipes: {}, journals: {}, ingredients: [], runs: [] }));
+/** `recipes` has the latest changed first. `journals`, by recipe id, load as each is opened. */
+export const useStore = create(() => ({ recipes: [], journals: {}, ingredients: [], runs: [] }));
 
 export async function loadStore() {
   await openDatabase();
@@ -18,8 +18,12 @@ export async function loadStore() {
   useStore.setState({ ...loaded, journals: {} });
 }
 
-export const putRecipe = (recipe) =>
-  useStore.setState(({ recipes }) => ({ recipes: { ...recipes, [recipe.id]: recipe } }));
+export function putRecipe(recipe) {
+  const recipes = useStore.getState().recipes.filter(({ id }) => id !== recipe.id);
+  const place = recipes.findLastIndex(({ updatedAt }) => updatedAt > recipe.updatedAt) + 1;
+  recipes.splice(place, 0, recipe);
+  useStore.setState({ recipes });
+}
 
 export const putJournal = (recipeId, parts) =>
   useStore.setState(({ journals }) => ({

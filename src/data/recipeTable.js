@@ -1,7 +1,7 @@
 // A recipe is read whole: its row with `lines`, `mashSteps`, `session` and `tasting`.
 import { INGREDIENT_FIGURES } from "../domain/lines";
 import { laterStatus, PLAN_KEYS } from "../domain/recipe";
-import { pick } from "../utils/objects";
+import { byId, pick } from "../utils/objects";
 import { deleteRow, upsertRow, upsertRows } from "./rows";
 
 const LINE_KEYS = ["ingredientId", "name", "type", "amount", "use", "timeMin", "startDay"];
@@ -13,37 +13,34 @@ const LISTS = {
 
 const SINGLES = { session: "brewSessions", tasting: "tastings" };
 
-/** Every recipe, or only `id`'s, in five queries however many there are. */
+/** Every recipe, the latest changed first, or only `id`'s, in five queries however many. */
 async function selectRecipes(db, id) {
   const select = (what, key, order = "") =>
     db.getAllAsync(`SELECT ${what} ${id ? `WHERE ${key} = ?` : ""} ${order}`, id ? [id] : []);
 
-  const recipes = {};
-  for (const row of await select("* FROM recipes", "id")) {
-    const guide = JSON.parse(row.guide);
-    recipes[row.id] = { ...row, guide, lines: [], mashSteps: [], session: {}, tasting: null };
-  }
+  const rows = await select("* FROM recipes", "id", "ORDER BY updatedAt DESC, rowid DESC");
+  const recipes = byId(
+    rows.map((row) => {
+      const guide = JSON.parse(row.guide);
+      return { ...row, guide, lines: [], mashSteps: [], session: {}, tasting: null };
+    }),
+  );
   for (const [list, { table, columns }] of Object.entries(LISTS)) {
     const what = `recipeId, ${columns.join(", ")} FROM ${table}`;
-    for (const { recipeId, ...item } of await select(
-      what,
-      "recipeId",
-      "ORDER BY recipeId, position",
-    )) {
-      recipes[recipeId][list].push(item);
-    }
+    const items = await select(what, "recipeId", "ORDER BY recipeId, position");
+    for (const { recipeId, ...item } of items) recipes.get(recipeId)[list].push(item);
   }
   for (const [key, table] of Object.entries(SINGLES)) {
     for (const { recipeId, ...row } of await select(`* FROM ${table}`, "recipeId")) {
-      recipes[recipeId][key] = row;
+      recipes.get(recipeId)[key] = row;
     }
   }
-  return recipes;
+  return [...recipes.values()];
 }
 
 export const selectAllRecipes = (db) => selectRecipes(db, null);
 
-export const selectRecipe = async (db, id) => (await selectRecipes(db, id))[id];
+export const selectRecipe = async (db, id) => (await selectRecipes(db, id))[0];
 
 async function writeLists(db, recipeId, recipe) {
   for (const [list, { table, columns }] of Object.entries(LISTS)) {

@@ -1,4 +1,4 @@
-import { useForm, useSelector } from "@tanstack/react-form";
+import { makePathArray, useForm, useSelector } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
 import { hasErrors } from "../domain/readField";
 import { perObject } from "../utils/objects";
@@ -23,7 +23,12 @@ export function useEntryForm({ initial, read, units }) {
       },
     },
     onSubmit: ({ value, meta }) => meta.onValid(readEntries(value).value),
-    onSubmitInvalid: ({ value }) => inputs.get(Object.keys(readEntries(value).errors)[0])?.focus(),
+    onSubmitInvalid({ value, formApi }) {
+      const names = Object.keys(readEntries(value).errors);
+      for (const name of names)
+        formApi.setFieldMeta(name, (meta) => ({ ...meta, isTouched: true }));
+      inputs.get(names[0])?.focus();
+    },
   });
   return useMemo(
     () => ({ api, inputs, readEntries, units: typing.units }),
@@ -38,3 +43,16 @@ export const useEntries = (form, select, isEqual) =>
 /** Redraws only when `select({value, errors})` changes. */
 export const useFormResult = (form, select = (result) => result) =>
   useEntries(form, (entries) => select(form.readEntries(entries)));
+
+/**
+ * One entry, with its error once it has been touched. The library's own `Field` would do, but the
+ * cost of mounting, changing and submitting them grows with the square of their number.
+ */
+export function useEntry(form, name) {
+  const path = useMemo(() => makePathArray(name), [name]);
+  const value = useEntries(form, (entries) => path.reduce((part, key) => part?.[key], entries));
+  const error = useSelector(form.api.store, ({ fieldMeta: { [name]: meta } }) =>
+    meta?.isTouched ? meta.errors[0] : undefined,
+  );
+  return { value, error, onChange: (entry) => form.api.setFieldValue(name, entry) };
+}

@@ -1,9 +1,9 @@
-import { useMemo } from "react";
 import { METHODS, STATUSES } from "../constants/labels";
 import { styleOf } from "../context/catalogue";
 import { styleTerms } from "../domain/librarySearch";
 import { perObject } from "../utils/objects";
-import { rankedMatches, searchableText } from "../utils/textSearch";
+import { searchableText } from "../utils/textSearch";
+import { useSearch } from "./useSearch";
 
 // Styles, methods and ingredients recur across recipes, so each one's text is worked out once.
 const termTexts = new Map();
@@ -18,5 +18,4 @@ const tiersOf = perObject(({ name, styleId, method, status, lines }) => [
   textOf(lines.map((line) => line.name)),
 ]);
 
-export const useRecipeSearch = (recipes, query) =>
-  useMemo(() => rankedMatches(recipes, query, tiersOf), [recipes, query]);
+export const useRecipeSearch = (recipes, query) => useSearch(recipes, query, tiersOf);

@@ -1,34 +1,43 @@
-import { useMemo } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { useStore } from "../context/store";
-import { orderedBy } from "../utils/ordering";
 
-/** The brewer's recipes, the latest changed first. */
-export function useRecipes() {
-  const recipes = useStore((store) => store.recipes);
-  return useMemo(
-    () =>
-      orderedBy(Object.values(recipes), ({ updatedAt }) => Date.parse(updatedAt), {
-        descending: true,
-      }),
-    [recipes],
+/** Selects from the store. A screen that is covered catches up only when it comes back into view. */
+function useStoreInView(select) {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (redraw) => {
+      const stops = [
+        useStore.subscribe(() => navigation.isFocused() && redraw()),
+        navigation.addListener("focus", redraw),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation],
   );
+  return useSyncExternalStore(subscribe, () => select(useStore.getState()));
 }
 
-export const useRecipe = (id) => useStore((store) => store.recipes[id]);
+/** The brewer's recipes, the latest changed first. */
+export const useRecipes = () => useStoreInView((store) => store.recipes);
 
-export const useJournal = (recipeId) => useStore((store) => store.journals[recipeId]);
+export const useRecipe = (id) =>
+  useStoreInView(({ recipes }) => recipes.find((recipe) => recipe.id === id));
 
-export const useCustomIngredients = () => useStore((store) => store.ingredients);
+export const useJournal = (recipeId, select = (journal) => journal) =>
+  useStoreInView(({ journals }) => select(journals[recipeId]));
 
-/** How many recipes use each ingredient, by its id. */
+export const useCustomIngredients = () => useStoreInView((store) => store.ingredients);
+
+/** Gives `usesOf(id)`: how many recipes use one of the brewer's own ingredients. */
 export function useIngredientUses() {
-  const recipes = useStore((store) => store.recipes);
+  const recipes = useRecipes();
+  const ingredients = useCustomIngredients();
   return useMemo(() => {
-    const uses = new Map();
-    for (const { lines } of Object.values(recipes)) {
-      for (const id of new Set(lines.map((line) => line.ingredientId)))
-        uses.set(id, (uses.get(id) ?? 0) + 1);
+    const users = new Map(ingredients.map(({ id }) => [id, new Set()]));
+    for (const recipe of recipes) {
+      for (const line of recipe.lines) users.get(line.ingredientId)?.add(recipe);
     }
-    return uses;
-  }, [recipes]);
+    return (id) => users.get(id)?.size ?? 0;
+  }, [recipes, ingredients]);
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet, Text, View } from "react-native";
 import { Icon } from "../components/Icon";
+import { TAB_PROPS } from "../components/navigatorProps";
 import { Touchable } from "../components/Touchable";
 import { RecipesScreen } from "../screens/Recipes/RecipesScreen";
 import { colors, type } from "../theme";
@@ -8,7 +9,7 @@ import { RunningTimers } from "./RunningTimers";
 
 const Tabs = createBottomTabNavigator();
 
-const TABS = {
+export const TABS = {
   Recipes: { icon: "sports-bar", load: () => RecipesScreen },
   Kit: { icon: "inventory-2", load: () => RecipesScreen },
   Archive: {
@@ -50,7 +51,7 @@ const renderTabBar = ({ state, navigation, insets }) => (
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }} {...TAB_PROPS}>
       {Object.entries(TABS).map(([name, { load }]) => (
         <Tabs.Screen key={name} name={name} getComponent={load} />
       ))}

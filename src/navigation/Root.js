@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useState } from "react";
+import { STACK_PROPS } from "../components/navigatorProps";
 import { Recovery } from "../components/Recovery";
 import { timerRoute } from "../constants/routes";
 import { onNotificationTap } from "../context/device";
@@ -12,9 +13,9 @@ import { useStartup } from "../hooks/useStartup";
 import { colors } from "../theme";
 import { HomeTabs } from "./HomeTabs";
 import { Messages } from "./Messages";
-import { stackOptions } from "./stackOptions";
 import { STACK_SCREENS } from "./stackScreens";
 import { TimerOverlay } from "./TimerOverlay";
+import { useWarmUp } from "./useWarmUp";
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +30,7 @@ function Navigation() {
   const [isReady, setReady] = useState(false);
   const openTimer = useCallback((timer) => navigation.navigate(...timerRoute(timer)), [navigation]);
   useEffect(() => (isReady ? onNotificationTap(openTimer) : undefined), [isReady, openTimer]);
+  useWarmUp();
 
   return (
     <>
@@ -38,7 +40,7 @@ function Navigation() {
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Navigator {...STACK_PROPS}>
           <Stack.Screen name="Home" component={HomeTabs} />
           {Object.entries(STACK_SCREENS).map(([name, load]) => (
             <Stack.Screen key={name} name={name} getComponent={load} />

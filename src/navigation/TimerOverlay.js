@@ -16,7 +16,7 @@ function InAppAlert({ alert, onOpen }) {
     onOpen(alert.data);
   }
   return (
-    <View role="alert" style={[layout.row, styles.alert, { top: top + 4 }]}>
+    <View role="alert" aria-live="assertive" style={[layout.row, styles.alert, { top: top + 4 }]}>
       <Touchable onPress={open} style={layout.fill}>
         <Text style={type.heading}>{alert.title}</Text>
         <Text numberOfLines={1} style={type.body}>

@@ -1,4 +1,4 @@
-// Every screen above the home tabs. Each loads when it is first opened, to keep start-up short.
+// Every screen above the home tabs. Each loads when first needed, to keep start-up short.
 export const STACK_SCREENS = {
   Library: () => require("../screens/Library/LibraryScreen").LibraryScreen,
   BuiltIn: () => require("../screens/Library/BuiltInScreen").BuiltInScreen,

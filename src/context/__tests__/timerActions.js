@@ -35,7 +35,7 @@ export async function addPlannedRecipe(day, { boilMin, hopTimes, stepMinutes }) 
   await addRecipe(baseRecipe({ name: `Beer${++day.serial}`, boilMin, lines, mashSteps }));
 }
 
-const chosenRecipe = ({ which }) => pickFrom(Object.values(useStore.getState().recipes), which);
+const chosenRecipe = ({ which }) => pickFrom(useStore.getState().recipes, which);
 
 function track(day, timer) {
   timer.id = useStore.getState().runs.at(-1).id;

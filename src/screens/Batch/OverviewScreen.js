@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Text } from "react-native";
 import { ActionButton, IconAction } from "../../components/Buttons";
-import { Page, Section } from "../../components/Page";
+import { BelowTheFold, Page, Section } from "../../components/Page";
 import { RecipeHeading, RecipeSheet } from "../../components/RecipeSheet";
 import { StyleBars } from "../../components/Stats";
 import { METHODS, PHASES, STATUSES } from "../../constants/labels";
@@ -86,13 +86,15 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
       ) : null}
       <BatchFigures recipe={recipe} />
       {beerStyle ? <StyleBars stats={batch} beerStyle={beerStyle} /> : null}
-      {isDraft ? <RecipeSheet recipe={recipe} units={units} /> : null}
-      <Section title="Stages">
-        <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
-      </Section>
-      {isDraft ? null : <RecipeSheet recipe={recipe} units={units} />}
-      <PhaseNotes recipeId={recipe.id} phase="recipe" />
-      <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
+      <BelowTheFold>
+        {isDraft ? <RecipeSheet recipe={recipe} units={units} /> : null}
+        <Section title="Stages">
+          <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
+        </Section>
+        {isDraft ? null : <RecipeSheet recipe={recipe} units={units} />}
+        <PhaseNotes recipeId={recipe.id} phase="recipe" />
+        <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
+      </BelowTheFold>
     </Page>
   );
 });

@@ -1,4 +1,4 @@
-import { Page } from "../../components/Page";
+import { BelowTheFold, Page } from "../../components/Page";
 import { phaseRoute } from "../../constants/routes";
 import { addRecipe, savePlan } from "../../context/recipes";
 import { useSettings } from "../../context/settings";
@@ -28,17 +28,19 @@ function WholeRecipe({ form, onSelectStep }) {
     <>
       <KitHelp recipe={{ method }} phase="recipe" onSelect={onSelectStep} />
       <PlanSection form={form} />
-      {Object.entries(SECTIONS).map(([section, { title, types }]) => (
-        <LineSection
-          key={section}
-          form={form}
-          title={title}
-          types={types}
-          isShown={(line) => isInSection(line, section)}
-          addLabel={ADD_LABELS[section]}
-        />
-      ))}
-      <MashSection form={form} />
+      <BelowTheFold>
+        {Object.entries(SECTIONS).map(([section, { title, types }]) => (
+          <LineSection
+            key={section}
+            form={form}
+            title={title}
+            types={types}
+            isShown={(line) => isInSection(line, section)}
+            addLabel={ADD_LABELS[section]}
+          />
+        ))}
+        <MashSection form={form} />
+      </BelowTheFold>
     </>
   );
 }

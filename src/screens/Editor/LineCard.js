@@ -1,6 +1,5 @@
 import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { shallow } from "zustand/shallow";
 import { IconAction } from "../../components/Buttons";
 import { SelectField } from "../../components/Fields";
 import { USES } from "../../constants/labels";
@@ -13,11 +12,11 @@ import { colors, layout, type } from "../../theme";
 import { pick } from "../../utils/objects";
 import { FormEntries } from "../common/FormFields";
 import { removeItem } from "./editList";
-import { contributionOf, remarkOf } from "./liveFigures";
+import { liveLineText } from "./liveFigures";
 
 /** Redraws by itself, so that a keystroke elsewhere leaves the rest of the card alone. */
-function LiveText({ form, select, style }) {
-  const text = useFormResult(form, select);
+function LiveText({ form, id, part, style }) {
+  const text = useFormResult(form, (result) => liveLineText(result, id, part));
   return text ? <Text style={style}>{text}</Text> : null;
 }
 
@@ -38,12 +37,11 @@ async function chooseUse(form, line) {
 }
 
 export const LineCard = memo(function LineCard({ form, id }) {
-  // What is typed belongs to the fields, so it is left out here.
+  // What is typed belongs to the fields, and of the rest only the use can change.
   const line = useEntries(
     form,
-    ({ lines }) =>
-      lines[id] && { ...lines[id], amount: null, timeMin: null, startDay: null, alphaPct: null },
-    shallow,
+    ({ lines }) => lines[id],
+    (a, b) => a?.use === b?.use,
   );
   if (!line) return null;
   const figures = line.type !== "hop" && figuresText(line);
@@ -55,11 +53,7 @@ export const LineCard = memo(function LineCard({ form, id }) {
           <Text style={type.row}>{line.name}</Text>
           {figures ? <Text style={type.small}>{figures}</Text> : null}
         </View>
-        <LiveText
-          form={form}
-          select={(result) => contributionOf(result, id)}
-          style={[type.label, styles.share]}
-        />
+        <LiveText form={form} id={id} part="contribution" style={[type.label, styles.share]} />
         <IconAction
           icon="close"
           color={colors.muted}
@@ -78,7 +72,7 @@ export const LineCard = memo(function LineCard({ form, id }) {
           />
         )}
       </FormEntries>
-      <LiveText form={form} select={(result) => remarkOf(result, id)} style={type.small} />
+      <LiveText form={form} id={id} part="remark" style={type.small} />
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { Text } from "react-native";
 import { BeerGlass } from "../../components/BeerGlass";
 import { ListRow, MenuRow } from "../../components/ListRow";
@@ -9,18 +9,38 @@ import { beerStyles } from "../../context/catalogue";
 import { styleTerms } from "../../domain/librarySearch";
 import { dotted } from "../../domain/lineText";
 import { styleRangeText } from "../../domain/styleFit";
+import { useSearch } from "../../hooks/useSearch";
 import { type } from "../../theme";
 import { perObject } from "../../utils/objects";
-import { rankedMatches, searchableText } from "../../utils/textSearch";
+import { searchableText } from "../../utils/textSearch";
 import { NoMatches } from "../common/NoMatches";
 import { returnToEditor } from "./usePicks";
 
 const tiersOf = perObject((style) => [searchableText(styleTerms(style))]);
 
+const StyleRow = memo(function StyleRow({ style, onChoose }) {
+  return (
+    <ListRow
+      thumbnail={<BeerGlass srm={(style.srmMin + style.srmMax) / 2} />}
+      title={style.name}
+      subtitle={dotted(styleRangeText(style, "abv"), `${styleRangeText(style, "ibu")} IBU`)}
+      aside={<Text style={type.small}>{style.code}</Text>}
+      onPress={() => onChoose(style.id)}
+    />
+  );
+});
+
 export function PickStyleScreen({ navigation, route }) {
   const [query, setQuery] = useState("");
-  const matches = useMemo(() => rankedMatches(beerStyles, query, tiersOf), [query]);
-  const choose = (styleId) => returnToEditor(navigation, route, { styleId });
+  const matches = useSearch(beerStyles, query, tiersOf);
+  const choose = useCallback(
+    (styleId) => returnToEditor(navigation, route, { styleId }),
+    [navigation, route],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <StyleRow style={item} onChoose={choose} />,
+    [choose],
+  );
 
   return (
     <Screen>
@@ -39,15 +59,7 @@ export function PickStyleScreen({ navigation, route }) {
           )
         }
         ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
-        renderItem={({ item: style }) => (
-          <ListRow
-            thumbnail={<BeerGlass srm={(style.srmMin + style.srmMax) / 2} />}
-            title={style.name}
-            subtitle={dotted(styleRangeText(style, "abv"), `${styleRangeText(style, "ibu")} IBU`)}
-            aside={<Text style={type.small}>{style.code}</Text>}
-            onPress={() => choose(style.id)}
-          />
-        )}
+        renderItem={renderRow}
       />
     </Screen>
   );

@@ -5,14 +5,15 @@ import { perObject } from "../../utils/objects";
 
 export const liveStats = perObject(({ live }) => live && recipeStats(live));
 
-const liveContributions = perObject(({ live }) => {
-  const texts = live ? contributionTexts(live) : [];
-  return new Map(texts.map((text, index) => [live.lines[index].id, text]));
+const liveLineTexts = perObject(({ live }) => {
+  const contributions = live ? contributionTexts(live) : [];
+  return new Map(
+    contributions.map((contribution, index) => {
+      const line = live.lines[index];
+      return [line.id, { contribution, remark: lineRemark(line, live.boilMin) }];
+    }),
+  );
 });
 
-export const contributionOf = (result, lineId) => liveContributions(result).get(lineId);
-
-export function remarkOf({ live }, lineId) {
-  const line = live?.lines.find(({ id }) => id === lineId);
-  return line && lineRemark(line, live.boilMin);
-}
+/** `part` is "contribution" or "remark". A line that is incomplete has neither. */
+export const liveLineText = (result, lineId, part) => liveLineTexts(result).get(lineId)?.[part];

@@ -61,7 +61,7 @@ function TypeFields({ form }) {
 export function CustomIngredientScreen({ navigation, route }) {
   const { ingredientId: id, name = "", type = "grain", isForRecipe } = route.params ?? {};
   const stored = useCustomIngredients().find((ingredient) => ingredient.id === id);
-  const uses = useIngredientUses().get(id) ?? 0;
+  const uses = useIngredientUses()(id);
   const form = useEntryForm({
     initial: {
       name,

@@ -10,7 +10,7 @@ import { IngredientItem } from "./IngredientItem";
 
 export function CustomIngredientsScreen({ navigation }) {
   const ingredients = useCustomIngredients();
-  const uses = useIngredientUses();
+  const usesOf = useIngredientUses();
   const edit = ({ id }) => navigation.navigate("CustomIngredient", { ingredientId: id });
   return (
     <Screen>
@@ -20,7 +20,7 @@ export function CustomIngredientsScreen({ navigation }) {
         renderItem={({ item }) => (
           <IngredientItem
             ingredient={item}
-            note={uses.has(item.id) && `In ${counted(uses.get(item.id), "recipe")}`}
+            note={usesOf(item.id) > 0 && `In ${counted(usesOf(item.id), "recipe")}`}
             onPress={edit}
           />
         )}

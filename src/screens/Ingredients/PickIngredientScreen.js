@@ -7,8 +7,9 @@ import { SearchBar } from "../../components/TitleBar";
 import { INGREDIENT_TYPES } from "../../constants/labels";
 import { builtInIngredients } from "../../context/catalogue";
 import { useCustomIngredients } from "../../hooks/useRecipes";
+import { useSearch } from "../../hooks/useSearch";
 import { perObject, pick } from "../../utils/objects";
-import { rankedMatches, searchableText } from "../../utils/textSearch";
+import { searchableText } from "../../utils/textSearch";
 import { NoMatches } from "../common/NoMatches";
 import { returnToEditor } from "../Editor/usePicks";
 import { IngredientItem } from "./IngredientItem";
@@ -22,13 +23,22 @@ export function PickIngredientScreen({ navigation, route }) {
   const [query, setQuery] = useState("");
   const [types, setTypes] = useState(route.params.types);
   const custom = useCustomIngredients();
-  const matches = useMemo(() => {
+  const ofTypes = useMemo(() => {
     const isOfType = ({ type }) => types.length === 0 || types.includes(type);
-    return rankedMatches([...custom, ...builtInIngredients()].filter(isOfType), query, tiersOf);
-  }, [custom, types, query]);
+    return [...custom, ...builtInIngredients()].filter(isOfType);
+  }, [custom, types]);
+  const matches = useSearch(ofTypes, query, tiersOf);
+  // The types that the picker opened with come first, where they are in view.
+  const [options] = useState({ ...pick(INGREDIENT_TYPES, types), ...INGREDIENT_TYPES });
   const choose = useCallback(
     (ingredient) => returnToEditor(navigation, route, { ingredient }),
     [navigation, route],
+  );
+  const renderRow = useCallback(
+    ({ item }) => (
+      <IngredientItem ingredient={item} note={!item.builtIn && "Custom"} onPress={choose} />
+    ),
+    [choose],
   );
   const create = () =>
     navigation.navigate("CustomIngredient", {
@@ -40,14 +50,7 @@ export function PickIngredientScreen({ navigation, route }) {
   return (
     <Screen>
       <SearchBar label="Search ingredients" query={query} onChangeQuery={setQuery} />
-      <MultiChoice
-        inStrip
-        label="Type"
-        // The types that the picker opened with come first, where they are in view.
-        options={{ ...pick(INGREDIENT_TYPES, route.params.types), ...INGREDIENT_TYPES }}
-        values={types}
-        onChange={setTypes}
-      />
+      <MultiChoice inStrip label="Type" options={options} values={types} onChange={setTypes} />
       <MenuRow
         icon="add"
         title="New custom ingredient"
@@ -58,9 +61,7 @@ export function PickIngredientScreen({ navigation, route }) {
       <ResultList
         search={matches}
         data={matches}
-        renderItem={({ item }) => (
-          <IngredientItem ingredient={item} note={!item.builtIn && "Custom"} onPress={choose} />
-        )}
+        renderItem={renderRow}
         ListEmptyComponent={
           types.length > 0 ? (
             <NoMatches

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { Text } from "react-native";
 import { Notice } from "../../components/Notices";
-import { FullWidth, Page, Section } from "../../components/Page";
+import { BelowTheFold, FullWidth, Page, Section } from "../../components/Page";
 import { RecipeHeading, RecipeSheet } from "../../components/RecipeSheet";
 import { StyleBars } from "../../components/Stats";
 import { DIFFICULTIES, FERMENTATION_TYPES, METHODS } from "../../constants/labels";
@@ -95,7 +95,9 @@ export function BuiltInScreen({ navigation, route }) {
         <Text style={type.small}>Built-in recipes are calculated to style, not test-brewed.</Text>
       </Section>
       <RecipeSheet recipe={recipe} units={units} />
-      <SameStyle recipe={recipe} navigation={navigation} />
+      <BelowTheFold>
+        <SameStyle recipe={recipe} navigation={navigation} />
+      </BelowTheFold>
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ActionButton } from "../../components/Buttons";
 import { Choice, MultiChoice } from "../../components/Pills";
 import { Sheet } from "../../components/Sheet";
@@ -8,17 +9,17 @@ import { mapValues } from "../../utils/objects";
 const SORT_OPTIONS = mapValues(SORTS, (sort) => sort.label);
 const DIRECTIONS = { ascending: "Low to high", descending: "High to low" };
 
-export function FilterPills({ filter, search, onChange, ...props }) {
+export const FilterPills = memo(function FilterPills({ filter, chosen, onChange, inStrip }) {
   return (
     <MultiChoice
+      inStrip={inStrip}
       label={FILTERS[filter].title}
       options={FILTERS[filter].options}
-      values={search.chosen[filter] ?? []}
-      onChange={(values) => onChange({ chosen: { ...search.chosen, [filter]: values } })}
-      {...props}
+      values={chosen[filter] ?? []}
+      onChange={(values) => onChange({ chosen: { ...chosen, [filter]: values } })}
     />
   );
-}
+});
 
 /** Style families have their own strip above the list, so they are not repeated here. */
 export function LibraryFilters({ search, onChange, count, onClose }) {
@@ -53,7 +54,7 @@ export function LibraryFilters({ search, onChange, count, onClose }) {
         />
       )}
       {filters.map((filter) => (
-        <FilterPills key={filter} filter={filter} search={search} onChange={onChange} />
+        <FilterPills key={filter} filter={filter} chosen={search.chosen} onChange={onChange} />
       ))}
     </Sheet>
   );

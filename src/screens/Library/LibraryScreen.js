@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
-import { StyleSheet, Text } from "react-native";
+import { useCallback, useMemo, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
 import { IconAction } from "../../components/Buttons";
 import { Screen } from "../../components/Page";
 import { ResultList } from "../../components/ResultList";
@@ -8,6 +8,7 @@ import { builtInRecipes } from "../../context/catalogue";
 import { FILTERS, libraryTiers, searchLibrary } from "../../domain/librarySearch";
 import { dotted } from "../../domain/lineText";
 import { useRecipes } from "../../hooks/useRecipes";
+import { useSpareTime } from "../../hooks/useSpareTime";
 import { colors, gutter, type } from "../../theme";
 import { counted } from "../../utils/numbers";
 import { NoMatches } from "../common/NoMatches";
@@ -27,7 +28,7 @@ export function LibraryScreen({ navigation, route }) {
     chosen: method ? { method: [method] } : {},
   });
   const [isFiltering, setFiltering] = useState(false);
-  const change = (changes) => setSearch((before) => ({ ...before, ...changes }));
+  const change = useCallback((changes) => setSearch((before) => ({ ...before, ...changes })), []);
   const matches = useMemo(() => searchLibrary(builtInRecipes(), search), [search]);
   const mine = useRecipes();
   const added = useMemo(() => new Set(mine.map((recipe) => recipe.sourceBuiltInId)), [mine]);
@@ -39,11 +40,7 @@ export function LibraryScreen({ navigation, route }) {
     ({ item }) => <LibraryRow recipe={item} isAdded={added.has(item.id)} onOpen={open} />,
     [added, open],
   );
-  // Indexes the library once its list is up, so that the first keystroke does not have to.
-  useEffect(() => {
-    const timeout = setTimeout(() => builtInRecipes().forEach(libraryTiers));
-    return () => clearTimeout(timeout);
-  }, []);
+  useSpareTime(builtInRecipes(), libraryTiers);
   const labels = chosenLabels(search.chosen);
   const isFiltered = labels.length > 0;
 
@@ -63,10 +60,12 @@ export function LibraryScreen({ navigation, route }) {
           />
         }
       />
-      <FilterPills inStrip filter="family" search={search} onChange={change} />
-      <Text aria-live="polite" numberOfLines={2} style={[type.small, styles.count]}>
-        {dotted(counted(matches.length, "built-in recipe"), ...labels)}
-      </Text>
+      <FilterPills inStrip filter="family" chosen={search.chosen} onChange={change} />
+      <View aria-live="polite" style={styles.count}>
+        <Text numberOfLines={2} style={type.small}>
+          {dotted(counted(matches.length, "built-in recipe"), ...labels)}
+        </Text>
+      </View>
       <ResultList
         search={search}
         data={matches}

@@ -1,5 +1,4 @@
-import { Section } from "../../components/Page";
-import { LineRows } from "../../components/RecipeSheet";
+import { LineTable } from "../../components/RecipeSheet";
 import { useUnits } from "../../context/settings";
 import { describeLines } from "../../domain/lineText";
 
@@ -8,10 +7,5 @@ export function LinesInUse({ recipe, title, isShown }) {
   const rows = describeLines(recipe, useUnits())
     .flatMap((section) => section.rows)
     .filter(isShown);
-  if (rows.length === 0) return null;
-  return (
-    <Section title={title}>
-      <LineRows rows={rows} />
-    </Section>
-  );
+  return rows.length > 0 ? <LineTable title={title} rows={rows} /> : null;
 }

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { ActionButton, IconAction } from "../../components/Buttons";
+import { TAB_PROPS } from "../../components/navigatorProps";
 import { Body, Screen } from "../../components/Page";
 import { TitleBar } from "../../components/TitleBar";
 import { UnderlinedTabs } from "../../components/UnderlinedTabs";
@@ -7,6 +9,7 @@ import { PHASES } from "../../constants/labels";
 import { PRODUCTION_TABS } from "../../constants/routes";
 import { phaseAfter } from "../../domain/recipe";
 import { useOpenPhase } from "../../hooks/useOpenPhase";
+import { useRecipe } from "../../hooks/useRecipes";
 import { KitHelp } from "../common/KitHelp";
 import { PhaseNotes } from "../common/PhaseNotes";
 import { withRecipe } from "../common/withRecipe";
@@ -38,41 +41,57 @@ const renderTabBar = ({ state, navigation }) => (
   />
 );
 
-function PhaseTab({ recipe, phase, onEdit }) {
-  const openPhase = useOpenPhase(recipe.id);
+/** Each tab takes the recipe for itself, so that typing in one redraws no other. */
+function PhaseTab({ recipeId, phase, navigation }) {
+  const recipe = useRecipe(recipeId);
+  const openPhase = useOpenPhase(recipeId);
+  const edit = (part) => navigation.navigate("Editor", { recipeId, part });
   const Content = CONTENTS[phase];
   const next = phaseAfter(recipe, phase);
   return (
     <Body>
       <KitHelp recipe={recipe} phase={phase} />
-      <Content recipe={recipe} onEdit={onEdit} />
+      <Content recipe={recipe} onEdit={edit} />
       <ActionButton
         mode="outlined"
         icon="arrow-forward"
         label={`Next: ${PHASES[next]}`}
         onPress={() => openPhase(next)}
       />
-      <PhaseNotes recipeId={recipe.id} phase={phase} />
+      <PhaseNotes recipeId={recipeId} phase={phase} />
     </Body>
   );
 }
 
+const PhaseTabs = memo(function PhaseTabs({ recipeId }) {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={TAB_OPTIONS}
+      backBehavior="none"
+      {...TAB_PROPS}
+    >
+      {Object.keys(PRODUCTION_TABS).map((phase) => (
+        <Tabs.Screen key={phase} name={phase}>
+          {({ navigation }) => (
+            <PhaseTab recipeId={recipeId} phase={phase} navigation={navigation} />
+          )}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+});
+
 export const ProductionScreen = withRecipe(function Production({ recipe, navigation }) {
-  const edit = (part) => navigation.navigate("Editor", { recipeId: recipe.id, part });
+  const edit = () => navigation.navigate("Editor", { recipeId: recipe.id });
   return (
     <Screen>
       <TitleBar
         title="Production"
         subtitle={recipe.name}
-        actions={<IconAction icon="edit" label="Edit recipe" onPress={() => edit()} />}
+        actions={<IconAction icon="edit" label="Edit recipe" onPress={edit} />}
       />
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={TAB_OPTIONS} backBehavior="none">
-        {Object.keys(PRODUCTION_TABS).map((phase) => (
-          <Tabs.Screen key={phase} name={phase} options={{ title: PHASES[phase] }}>
-            {() => <PhaseTab recipe={recipe} phase={phase} onEdit={edit} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <PhaseTabs recipeId={recipe.id} />
     </Screen>
   );
 });

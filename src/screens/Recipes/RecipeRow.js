@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, useRef } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -30,7 +31,8 @@ async function offerActions(recipe, navigation) {
   if (action === "delete") await confirmAndDelete(recipe);
 }
 
-export const RecipeRow = memo(function RecipeRow({ recipe, navigation }) {
+export const RecipeRow = memo(function RecipeRow({ recipe }) {
+  const navigation = useNavigation();
   const swipeable = useRef(null);
   // A swipe made with a mouse also ends in a press.
   const isSwiping = useRef(false);

@@ -33,6 +33,8 @@ const WORDS = {
   },
 };
 
+const renderRow = ({ item }) => <RecipeRow recipe={item} />;
+
 /** The Recipes tab, and the Kit tab, which is the same list for one method. */
 export function RecipesScreen({ navigation, route }) {
   const words = WORDS[route.name];
@@ -73,7 +75,7 @@ export function RecipesScreen({ navigation, route }) {
           <ResultList
             search={query}
             data={matches}
-            renderItem={({ item }) => <RecipeRow recipe={item} navigation={navigation} />}
+            renderItem={renderRow}
             ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
             contentContainerStyle={layout.aboveAddButton}
           />

@@ -70,6 +70,19 @@ test("tapping an alert while another tab is open goes to the alert's own", async
   expect(digits()).toEqual(["1:00"]);
 });
 
+test("tapping another recipe's alert shows that recipe's timer, not the open one's", async () => {
+  await tap("Start mash");
+  await goHome();
+  await tap("Actions for Base");
+  await tap("Duplicate");
+  await tap("Base (copy)");
+  await tap("Open Mash");
+  expect(digits()).toEqual([]);
+  await passTime(120);
+  await act(async () => scheduler.tap(scheduler.delivered[0]));
+  expect(digits()).toEqual(["1:00"]);
+});
+
 test("the screen stays awake only while a timer runs", async () => {
   expect(isAwake).toBe(false);
   await tap("Start mash");

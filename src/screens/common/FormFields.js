@@ -1,40 +1,29 @@
 // The shared controls, bound by `name` to a form from `useEntryForm`.
-import { Field } from "@tanstack/react-form";
 import { View } from "react-native";
 import { EntryField } from "../../components/Fields";
+import { useEntry } from "../../hooks/useEntryForm";
 import { layout } from "../../theme";
 
-const errorOf = ({ meta }) => (meta.isTouched ? meta.errors[0] : undefined);
-
 export function FormEntry({ form, name, ...props }) {
+  const { value, error, onChange } = useEntry(form, name);
   function register(input) {
     form.inputs.set(name, input);
   }
   return (
-    <Field form={form.api} name={name}>
-      {({ state, handleChange }) => (
-        <EntryField
-          ref={register}
-          entry={state.value}
-          units={form.units}
-          error={errorOf(state)}
-          onChangeText={handleChange}
-          {...props}
-        />
-      )}
-    </Field>
+    <EntryField
+      ref={register}
+      entry={value}
+      units={form.units}
+      error={error}
+      onChangeText={onChange}
+      {...props}
+    />
   );
 }
 
 /** For any control that takes `value`, `onChange` and `error`. */
 export function FormControl({ form, name, as: Control, ...props }) {
-  return (
-    <Field form={form.api} name={name}>
-      {({ state, handleChange }) => (
-        <Control value={state.value} onChange={handleChange} error={errorOf(state)} {...props} />
-      )}
-    </Field>
-  );
+  return <Control {...useEntry(form, name)} {...props} />;
 }
 
 /** A set of fields side by side or, with `stacked`, one under another. */

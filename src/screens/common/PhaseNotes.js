@@ -13,7 +13,8 @@ import { PhotoStrip } from "./PhotoStrip";
 
 /** The notes and photos of one phase. Both are saved as they are added. */
 export function PhaseNotes({ recipeId, phase }) {
-  const { text = "", photoNames = [] } = useJournal(recipeId)?.notes[phase] ?? {};
+  const { text = "", photoNames = [] } =
+    useJournal(recipeId, (journal) => journal?.notes[phase]) ?? {};
   const { run, error, failure } = useTask("The photo could not be added.");
   const add = (source) => () => run(() => addPhoto(recipeId, phase, source));
 

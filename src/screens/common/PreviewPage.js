@@ -1,7 +1,7 @@
 import { FactList } from "../../components/Facts";
 import { Notice } from "../../components/Notices";
 import { Page, Section } from "../../components/Page";
-import { IngredientSections } from "../../components/RecipeSheet";
+import { lineTables } from "../../components/RecipeSheet";
 import { StatStrip } from "../../components/Stats";
 import { styleOf } from "../../context/catalogue";
 import { waterFacts } from "../../domain/facts";
@@ -27,7 +27,7 @@ export function PreviewPage({ form, resize, children, ...page }) {
       {resized ? (
         <>
           <Notice tone="warning" text={partCans(resized).map(partCanText).join("\n")} />
-          <IngredientSections recipe={resized} units={form.units} />
+          {lineTables(resized, form.units)}
           <Section title="Water and boil">
             <FactList facts={waterFacts(resized, form.units)} />
           </Section>

@@ -26,7 +26,7 @@ export function withRecipe(RecipeScreen) {
   return function WithRecipe(props) {
     const { recipeId } = props.route.params;
     const recipe = useRecipe(recipeId);
-    const isLoaded = Boolean(useJournal(recipeId));
+    const isLoaded = useJournal(recipeId, Boolean);
     if (!recipe) {
       return (
         <Page title="Recipe">

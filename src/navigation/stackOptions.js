@@ -1,1 +1,0 @@
-export const stackOptions = { headerShown: false };
