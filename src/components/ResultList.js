@@ -7,6 +7,9 @@ const KEEP_POSITION = { disabled: true };
 // Every row drawn beyond the screen is drawn again on each keystroke.
 const DRAW_DISTANCE = 100;
 
+// Left to itself, the list fills its first screen two rows at a time, with a layout for each pair.
+const ONE_SCREENFUL = { initialDrawBatchSize: 14 };
+
 const idOf = (item) => item.id;
 
 /** A list of search results, which returns to its top when `search` changes. */
@@ -20,6 +23,7 @@ export function ResultList({ search, ...props }) {
       ref={list}
       keyExtractor={idOf}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={ONE_SCREENFUL}
       maintainVisibleContentPosition={KEEP_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

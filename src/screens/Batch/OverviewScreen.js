@@ -42,8 +42,6 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
   const mail = useTask("The record could not be shared.");
   const copy = useTask("The recipe could not be copied.");
   const batch = batchFigures(recipe);
-  // Before brewing the recipe matters most, and after that the record.
-  const isDraft = recipe.status === "draft";
   const beerStyle = styleOf(recipe.styleId);
   const source = recipe.sourceBuiltInId && builtInRecipeOf(recipe.sourceBuiltInId);
 
@@ -51,6 +49,15 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
     copy.run(async () => navigation.replace("Editor", { recipeId: await duplicateRecipe(recipe) }));
   const email = () => mail.run(() => sendRecord({ recipe, journal, units }));
   const remove = async () => (await confirmAndDelete(recipe)) && navigation.goBack();
+
+  const sheet = <RecipeSheet recipe={recipe} units={units} />;
+  const stages = (
+    <Section title="Stages">
+      <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
+    </Section>
+  );
+  // Before brewing the recipe matters most, and after that the record.
+  const [upper, lower] = recipe.status === "draft" ? [sheet, stages] : [stages, sheet];
 
   return (
     <Page
@@ -86,12 +93,9 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
       ) : null}
       <BatchFigures recipe={recipe} />
       {beerStyle ? <StyleBars stats={batch} beerStyle={beerStyle} /> : null}
+      {upper}
       <BelowTheFold>
-        {isDraft ? <RecipeSheet recipe={recipe} units={units} /> : null}
-        <Section title="Stages">
-          <PhaseRecords recipe={recipe} journal={journal} units={units} onOpen={openPhase} />
-        </Section>
-        {isDraft ? null : <RecipeSheet recipe={recipe} units={units} />}
+{lower}
         <PhaseNotes recipeId={recipe.id} phase="recipe" />
         <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
       </BelowTheFold>

@@ -24,21 +24,23 @@ const ADD_LABELS = {
 
 function WholeRecipe({ form, onSelectStep }) {
   const method = useEntries(form, (entries) => entries.method);
+  const [first, ...rest] = Object.entries(SECTIONS).map(([section, { title, types }]) => (
+    <LineSection
+      key={section}
+      form={form}
+      title={title}
+      types={types}
+      isShown={(line) => isInSection(line, section)}
+      addLabel={ADD_LABELS[section]}
+    />
+  ));
   return (
     <>
       <KitHelp recipe={{ method }} phase="recipe" onSelect={onSelectStep} />
       <PlanSection form={form} />
+      {first}
       <BelowTheFold>
-        {Object.entries(SECTIONS).map(([section, { title, types }]) => (
-          <LineSection
-            key={section}
-            form={form}
-            title={title}
-            types={types}
-            isShown={(line) => isInSection(line, section)}
-            addLabel={ADD_LABELS[section]}
-          />
-        ))}
+        {rest}
         <MashSection form={form} />
       </BelowTheFold>
     </>

@@ -5,11 +5,14 @@ import { notify } from "../../context/messages";
 import { MAX_LINES } from "../../domain/fields";
 import { useItemIds } from "./editList";
 import { LineCard } from "./LineCard";
+import { useDeferredValue } from "react";
 
 /** The lines that `isShown`, and a way to add one of `types`. */
 export function LineSection({ form, title, types, isShown, addLabel }) {
   const navigation = useNavigation();
   const ids = useItemIds(form, "lines", isShown);
+  // As with `BelowTheFold`, the page opens with just the first card.
+  const drawn = useDeferredValue(MAX_LINES, 1);
 
   function add() {
     const isFull = Object.keys(form.api.state.values.lines).length >= MAX_LINES;
@@ -19,7 +22,7 @@ export function LineSection({ form, title, types, isShown, addLabel }) {
 
   return (
     <Section title={title}>
-      {ids.map((id) => (
+      {ids.slice(0, drawn).map((id) => (
         <LineCard key={id} form={form} id={id} />
       ))}
       <ActionButton mode="outlined" icon="add" label={addLabel} onPress={add} />
