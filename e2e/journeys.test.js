@@ -150,6 +150,20 @@ describe("journeys", { concurrency: 3 }, () => {
     assert.deepEqual(await row.boundingBox(), place);
   });
 
+  journey("a swipe asks to delete a recipe, without opening it", async (phone) => {
+    const { page, tap, see, control } = phone;
+    await copyBuiltIn(phone, "Pacific Glare");
+    await page.reload();
+    const { y } = await control(/beer Pacific Glare/).boundingBox();
+    await page.mouse.move(300, y + 30);
+    await page.mouse.down();
+    await page.mouse.move(180, y + 30, { steps: 10 });
+    await page.mouse.up();
+    await see("Delete Pacific Glare?");
+    await tap("Delete");
+    await see("No recipes yet");
+  });
+
   journey(
     "the mash and boil timers alert on time, and the boil survives a reload",
     async (phone) => {

@@ -28,14 +28,6 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => {
-  const { useImperativeHandle } = require("react");
-  const { View } = require("react-native");
-  return function Swipeable({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ close() {} }));
-    return <View {...props} />;
-  };
-});
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {

@@ -95,7 +95,7 @@ export const OverviewScreen = withRecipe(function Overview({ recipe, navigation 
       {beerStyle ? <StyleBars stats={batch} beerStyle={beerStyle} /> : null}
       {upper}
       <BelowTheFold>
-{lower}
+        {lower}
         <PhaseNotes recipeId={recipe.id} phase="recipe" />
         <ActionButton mode="danger" icon="delete-outline" label="Delete recipe" onPress={remove} />
       </BelowTheFold>

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { ActionButton } from "../../components/Buttons";
 import { Section } from "../../components/Page";
 import { notify } from "../../context/messages";
 import { MAX_LINES } from "../../domain/fields";
 import { useItemIds } from "./editList";
 import { LineCard } from "./LineCard";
-import { useDeferredValue } from "react";
 
 /** The lines that `isShown`, and a way to add one of `types`. */
 export function LineSection({ form, title, types, isShown, addLabel }) {

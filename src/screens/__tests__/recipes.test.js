@@ -1,5 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { control, launch, launchWith, settle, tap, type } from "../../../test/app";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { control, launch, launchWith, passTime, settle, tap, type } from "../../../test/app";
 import { baseRecipe } from "../../../test/recipes";
 import { sqlite } from "../../../test/standIns/sqlite";
 
@@ -16,13 +18,27 @@ test("a double tap on Add makes one copy", async () => {
   expect(storedNames()).toEqual(["Pacific Glare"]);
 });
 
+async function swipe(translationX, state = State.END) {
+  act(() => fireGestureHandler(getByGestureTestId("swipe"), [{ state, translationX }]));
+  await passTime(1);
+}
+
+test.each([
+  ["short", -30, State.END],
+  ["interrupted", -80, State.CANCELLED],
+])("a swipe that is %s asks nothing", async (_, translationX, state) => {
+  await launchWith(baseRecipe());
+  await swipe(translationX, state);
+  expect(screen.queryByText("Delete Base?")).toBeNull();
+});
+
 test("a swipe deletes a recipe only after confirming", async () => {
   await launchWith(baseRecipe());
   for (const [answer, left] of [
     ["Cancel", ["Base"]],
     ["Delete", []],
   ]) {
-    fireEvent(screen.getByText("Base"), "swipeableOpen");
+    await swipe(-80);
     await tap(answer);
     expect(storedNames()).toEqual(left);
   }
