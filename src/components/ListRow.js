@@ -13,20 +13,24 @@ export function ListRow({
   subtitleLines = 1,
   ...props
 }) {
+  const main = (
+    <Touchable style={[styles.main, action ? layout.fill : styles.row]} {...props}>
+      {thumbnail}
+      <View style={layout.fill}>
+        <Text numberOfLines={1} style={type.row}>
+          {title}
+        </Text>
+        <Text numberOfLines={subtitleLines} style={[type.small, styles.subtitle]}>
+          {subtitle}
+        </Text>
+      </View>
+      {aside}
+    </Touchable>
+  );
+  if (!action) return main;
   return (
     <View style={styles.row}>
-      <Touchable style={styles.main} {...props}>
-        {thumbnail}
-        <View style={layout.fill}>
-          <Text numberOfLines={1} style={type.row}>
-            {title}
-          </Text>
-          <Text numberOfLines={subtitleLines} style={[type.small, styles.subtitle]}>
-            {subtitle}
-          </Text>
-        </View>
-        {aside}
-      </Touchable>
+      {main}
       {action}
     </View>
   );
@@ -60,7 +64,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.surface,
   },
   main: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 // Left on, this would hide a new first row above the top of the list.
 const KEEP_POSITION = { disabled: true };
@@ -13,15 +14,19 @@ const ONE_SCREENFUL = { initialDrawBatchSize: 14 };
 const idOf = (item) => item.id;
 
 /** A list of search results, which returns to its top when `search` changes. */
-export function ResultList({ search, ...props }) {
+export function ResultList({ search, data, empty, ...props }) {
   const list = useRef(null);
+  // With the same rows as before, as after many a keystroke, the list has nothing to redraw.
+  const rows = useShallow((items) => items)(data);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
   return (
     <FlashList
       ref={list}
+      data={rows}
       keyExtractor={idOf}
+      ListEmptyComponent={rows.length === 0 ? empty : null}
       drawDistance={DRAW_DISTANCE}
       overrideProps={ONE_SCREENFUL}
       maintainVisibleContentPosition={KEEP_POSITION}

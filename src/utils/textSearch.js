@@ -23,11 +23,13 @@ export function searchableText(texts) {
 }
 
 /** Lower is better: an earlier tier wins, then a whole word over the start of one. */
-function wordRank(tiers, word) {
+function rankerOf(word) {
   const start = ` ${word.length > 3 ? word.replace(/s$/, "") : word}`;
-  const tier = tiers.findIndex((text) => text.includes(start));
-  if (tier < 0) return Infinity;
-  return tier * 2 + (tiers[tier].includes(` ${word} `) ? 0 : 1);
+  const whole = ` ${word} `;
+  return (tiers) => {
+    const tier = tiers.findIndex((text) => text.includes(start));
+    return tier < 0 ? Infinity : tier * 2 + (tiers[tier].includes(whole) ? 0 : 1);
+  };
 }
 
 /**
@@ -35,13 +37,13 @@ function wordRank(tiers, word) {
  * `tiersOf` gives an item's `searchableText`s, the most telling first.
  */
 export function rankedMatches(items, query, tiersOf) {
-  const words = [...new Set(wordsOf(query))];
-  if (words.length === 0) return items;
+  const rankers = [...new Set(wordsOf(query))].map(rankerOf);
+  if (rankers.length === 0) return items;
   const matches = [];
   for (const item of items) {
     const tiers = tiersOf(item);
     let rank = 0;
-    for (let i = 0; i < words.length && rank < Infinity; i++) rank += wordRank(tiers, words[i]);
+    for (let i = 0; i < rankers.length && rank < Infinity; i++) rank += rankers[i](tiers);
     if (rank < Infinity) matches.push({ item, rank });
   }
   return matches.sort((a, b) => a.rank - b.rank).map(({ item }) => item);

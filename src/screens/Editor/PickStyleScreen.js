@@ -58,7 +58,7 @@ export function PickStyleScreen({ navigation, route }) {
             />
           )
         }
-        ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
+        empty={<NoMatches onReset={() => setQuery("")} />}
         renderItem={renderRow}
       />
     </Screen>

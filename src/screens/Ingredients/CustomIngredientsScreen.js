@@ -24,7 +24,7 @@ export function CustomIngredientsScreen({ navigation }) {
             onPress={edit}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <EmptyState
             title="No custom ingredients"
             text="Tap + to add something that the built-in list lacks."

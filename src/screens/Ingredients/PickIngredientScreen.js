@@ -62,7 +62,7 @@ export function PickIngredientScreen({ navigation, route }) {
         search={matches}
         data={matches}
         renderItem={renderRow}
-        ListEmptyComponent={
+        empty={
           types.length > 0 ? (
             <NoMatches
               text="It may be listed under another type."

@@ -70,7 +70,7 @@ export function LibraryScreen({ navigation, route }) {
         search={search}
         data={matches}
         renderItem={renderRow}
-        ListEmptyComponent={
+        empty={
           isFiltered ? (
             <NoMatches
               text="The filters may be hiding it."

@@ -76,7 +76,7 @@ export function RecipesScreen({ navigation, route }) {
             search={query}
             data={matches}
             renderItem={renderRow}
-            ListEmptyComponent={<NoMatches onReset={() => setQuery("")} />}
+            empty={<NoMatches onReset={() => setQuery("")} />}
             contentContainerStyle={layout.aboveAddButton}
           />
         </>

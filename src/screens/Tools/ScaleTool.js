@@ -25,7 +25,7 @@ export function ScaleTool({ navigation }) {
       <ResultList
         search={query}
         data={matches}
-        ListEmptyComponent={
+        empty={
           recipes.length > 0 ? (
             <NoMatches onReset={() => setQuery("")} />
           ) : (
