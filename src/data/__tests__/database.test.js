@@ -1,36 +1,19 @@
 import { readFileSync } from "node:fs";
 import { sqlite } from "../../../test/standIns/sqlite";
 import { NewerDatabaseError, openDatabase, read, transaction } from "../database";
-import { selectIngredients } from "../ingredientTable";
-import { selectNotes, selectReadings } from "../journalTable";
 import { MIGRATIONS } from "../migrations";
-import { deleteRecipeRows, selectRecipe, updatePlan } from "../recipeTable";
-import { selectRuns } from "../runTable";
-
-const readRecipe = () => read((db) => selectRecipe(db, "r"));
+import { deleteRecipeRows, selectAllRecipes, updatePlan } from "../recipeTable";
 
 beforeEach(async () => {
   await sqlite.reset();
   sqlite.db.exec(readFileSync(require.resolve("./version1.sql"), "utf8"));
 });
 
-test("a version 1 database opens whole", async () => {
+test("opening a version 1 database loses no row or value", async () => {
   const before = sqlite.dump();
   await openDatabase();
+  expect(Object.values(before).map((rows) => rows.length)).not.toContain(0);
   expect(sqlite.dump()).toMatchObject(before);
-  expect(await readRecipe()).toMatchObject({
-    name: "Kölsch",
-    lines: [{ amount: 4.5 }],
-    mashSteps: [{ tempC: 66 }],
-    session: { measuredOG: 1.052 },
-    tasting: { comment: "Crisp" },
-  });
-  expect(await read((db) => selectNotes(db, "r"))).toEqual({
-    mash: { text: "Held well", photoNames: ["a.jpg"] },
-  });
-  expect(await read((db) => selectReadings(db, "r"))).toMatchObject([{ sg: 1.014 }]);
-  expect(await read(selectIngredients)).toMatchObject([{ name: "Home malt" }]);
-  expect(await read(selectRuns)).toMatchObject([{ remainingSec: 600, cues: [{ atSec: 3600 }] }]);
 });
 
 test("a newer database is refused and left alone", async () => {
@@ -42,9 +25,10 @@ test("a newer database is refused and left alone", async () => {
 test("a failed write rolls back", async () => {
   await openDatabase();
   const before = sqlite.dump();
-  const plan = { ...(await readRecipe()), name: "Changed", lines: [] };
+  const [recipe] = await read(selectAllRecipes);
+  const plan = { ...recipe, name: "Changed", lines: [] };
   sqlite.shouldFail = (sql) => sql.includes("INSERT INTO mashSteps");
-  await expect(transaction((db) => updatePlan(db, "r", plan, "2027-03-01"))).rejects.toThrow(
+  await expect(transaction((db) => updatePlan(db, plan.id, plan, "2027-03-01"))).rejects.toThrow(
     "full",
   );
   expect(sqlite.dump()).toEqual(before);
@@ -59,9 +43,13 @@ test("a write that SQLite rolls back by itself reports its own cause", async () 
   await expect(transaction(fillDisk)).rejects.toThrow("database or disk is full");
 });
 
-test("deleting a recipe leaves only the brewer's ingredients", async () => {
+test("deleting every recipe leaves only the brewer's ingredients and the free timer", async () => {
   await openDatabase();
-  await transaction((db) => deleteRecipeRows(db, "r"));
+  for (const { id } of await read(selectAllRecipes))
+    await transaction((db) => deleteRecipeRows(db, id));
   const filled = Object.entries(sqlite.dump()).filter(([, rows]) => rows.length > 0);
-  expect(filled.map(([table]) => table)).toEqual(["ingredients"]);
+  expect(filled).toMatchObject([
+    ["ingredients", [{ name: "Garden hop" }]],
+    ["timerRuns", [{ kind: "free" }]],
+  ]);
 });

@@ -1,145 +1,77 @@
--- A filled version 1 database. It stands for data on phones, so it never changes.
-CREATE TABLE recipes (
-  id TEXT PRIMARY KEY NOT NULL,
-  name TEXT NOT NULL,
-  method TEXT NOT NULL CHECK (method IN ('allGrain', 'extract', 'kit')),
-  styleId TEXT,
-  batchL REAL NOT NULL CHECK (batchL > 0),
-  boilL REAL NOT NULL CHECK (boilL > 0),
-  boilMin INTEGER NOT NULL CHECK (boilMin >= 0),
-  efficiencyPct REAL NOT NULL,
-  status TEXT NOT NULL CHECK (status IN ('draft', 'brewing', 'fermenting', 'bottled', 'tasted')),
-  sourceBuiltInId TEXT,
-  guide TEXT,
-  brewedAt TEXT,
-  createdAt TEXT NOT NULL,
-  updatedAt TEXT NOT NULL
-);
-
--- ingredientId has no foreign key, because built-in ingredients are not in the database.
-CREATE TABLE recipeIngredients (
-  id TEXT PRIMARY KEY NOT NULL,
-  recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  position INTEGER NOT NULL,
-  ingredientId TEXT NOT NULL,
-  name TEXT NOT NULL,
-  type TEXT NOT NULL,
-  amount REAL NOT NULL CHECK (amount >= 0),
-  use TEXT NOT NULL CHECK (use IN ('mash', 'boil', 'whirlpool', 'dryHop', 'fermenter')),
-  timeMin INTEGER,
-  startDay INTEGER,
-  potentialSG REAL,
-  colorEBC REAL,
-  alphaPct REAL,
-  attenuationPct REAL,
-  yeastKind TEXT,
-  cellsPerGram REAL,
-  cellsPerPack REAL,
-  packG REAL,
-  fermentationType TEXT,
-  canIbu REAL,
-  canKg REAL
-);
-CREATE INDEX recipeIngredientsByRecipe ON recipeIngredients (recipeId, position);
-
-CREATE TABLE ingredients (
-  id TEXT PRIMARY KEY NOT NULL,
-  name TEXT NOT NULL,
-  type TEXT NOT NULL
-    CHECK (type IN ('grain', 'extract', 'sugar', 'hop', 'spice', 'yeast', 'other')),
-  potentialSG REAL,
-  colorEBC REAL,
-  alphaPct REAL,
-  attenuationPct REAL,
-  yeastKind TEXT,
-  cellsPerGram REAL,
-  cellsPerPack REAL,
-  packG REAL,
-  fermentationType TEXT,
-  canIbu REAL,
-  canKg REAL
-);
-
-CREATE TABLE mashSteps (
-  id TEXT PRIMARY KEY NOT NULL,
-  recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  position INTEGER NOT NULL,
-  tempC REAL NOT NULL,
-  minutes INTEGER NOT NULL CHECK (minutes >= 0)
-);
-CREATE INDEX mashStepsByRecipe ON mashSteps (recipeId, position);
-
-CREATE TABLE brewSessions (
-  recipeId TEXT PRIMARY KEY NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  mashWaterL REAL,
-  retentionLPerKg REAL,
-  preBoilL REAL,
-  preBoilSG REAL,
-  preBoilTempC REAL,
-  wortL REAL,
-  waterAddedL REAL,
-  measuredOG REAL,
-  fermentationType TEXT CHECK (fermentationType IN ('ale', 'lager')),
-  bottlingFG REAL,
-  bottlingL REAL,
-  bottlingTempC REAL,
-  co2Vol REAL,
-  sugarType TEXT CHECK (sugarType IN ('dextrose', 'sucrose')),
-  bottledAt TEXT
-);
-
-CREATE TABLE phaseNotes (
-  id TEXT PRIMARY KEY NOT NULL,
-  recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  phase TEXT NOT NULL,
-  text TEXT NOT NULL,
-  photoNames TEXT NOT NULL,
-  UNIQUE (recipeId, phase)
-);
-
-CREATE TABLE readings (
-  id TEXT PRIMARY KEY NOT NULL,
-  recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  takenAt TEXT NOT NULL,
-  sg REAL NOT NULL,
-  tempC REAL NOT NULL
-);
-CREATE INDEX readingsByRecipe ON readings (recipeId, takenAt);
-
-CREATE TABLE tastings (
-  recipeId TEXT PRIMARY KEY NOT NULL REFERENCES recipes ON DELETE CASCADE,
-  appearance INTEGER NOT NULL CHECK (appearance BETWEEN 1 AND 5),
-  aroma INTEGER NOT NULL CHECK (aroma BETWEEN 1 AND 5),
-  flavour INTEGER NOT NULL CHECK (flavour BETWEEN 1 AND 5),
-  mouthfeel INTEGER NOT NULL CHECK (mouthfeel BETWEEN 1 AND 5),
-  overall INTEGER NOT NULL CHECK (overall BETWEEN 1 AND 5),
-  comment TEXT NOT NULL
-);
-
--- Instants here are Unix seconds. A run has endsAt while it goes, remainingSec while paused.
-CREATE TABLE timerRuns (
-  id TEXT PRIMARY KEY NOT NULL,
-  recipeId TEXT REFERENCES recipes ON DELETE CASCADE,
-  kind TEXT NOT NULL CHECK (kind IN ('mash', 'boil', 'free')),
-  label TEXT NOT NULL,
-  startedAt INTEGER NOT NULL,
-  endsAt INTEGER,
-  remainingSec INTEGER,
-  cues TEXT NOT NULL,
-  waitBetweenSteps INTEGER NOT NULL,
-  releasedCues INTEGER NOT NULL,
-  scheduledNotificationIds TEXT NOT NULL,
-  CHECK ((endsAt IS NULL) <> (remainingSec IS NULL)),
-  UNIQUE (recipeId, kind)
-);
-
-INSERT INTO recipes VALUES ('r', 'Kölsch', 'allGrain', 'kolsch', 20, 25, 60, 75, 'tasted', NULL, NULL, '2027-01-02T09:00:00.000Z', '2027-01-01T09:00:00.000Z', '2027-02-01T09:00:00.000Z');
-INSERT INTO ingredients (id, name, type, potentialSG, colorEBC) VALUES ('i', 'Home malt', 'grain', 1.037, 6);
-INSERT INTO recipeIngredients (id, recipeId, position, ingredientId, name, type, amount, use, potentialSG, colorEBC) VALUES ('l', 'r', 0, 'i', 'Home malt', 'grain', 4.5, 'mash', 1.037, 6);
-INSERT INTO mashSteps VALUES ('m', 'r', 0, 66, 60);
-INSERT INTO brewSessions VALUES ('r', 30, 1, 25, 1.042, 20, 20, 0, 1.052, 'ale', 1.012, 19, 20, 2.4, 'dextrose', '2027-01-16T09:00:00.000Z');
-INSERT INTO phaseNotes VALUES ('r/mash', 'r', 'mash', 'Held well', '["a.jpg"]');
-INSERT INTO readings VALUES ('g', 'r', '2027-01-09T09:00:00.000Z', 1.014, 18);
-INSERT INTO tastings VALUES ('r', 5, 4, 4, 3, 4, 'Crisp');
-INSERT INTO timerRuns VALUES ('t', 'r', 'boil', 'Kölsch', 1798880400, NULL, 600, '[{"key":"end","action":"flameOut","atSec":3600,"timeMin":60}]', 0, 0, '[]');
+-- A version 1 database, filled through the app's screens and then dumped. It never changes.
 PRAGMA user_version = 1;
+
+CREATE TABLE recipes (id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, method TEXT NOT NULL CHECK (method IN ('allGrain', 'extract', 'kit')), styleId TEXT, batchL REAL NOT NULL CHECK (batchL > 0), boilL REAL NOT NULL CHECK (boilL > 0), boilMin INTEGER NOT NULL CHECK (boilMin >= 0), efficiencyPct REAL NOT NULL, status TEXT NOT NULL CHECK (status IN ('draft', 'brewing', 'fermenting', 'bottled', 'tasted')), sourceBuiltInId TEXT, guide TEXT, brewedAt TEXT, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL);
+CREATE TABLE recipeIngredients (id TEXT PRIMARY KEY NOT NULL, recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE, position INTEGER NOT NULL, ingredientId TEXT NOT NULL, name TEXT NOT NULL, type TEXT NOT NULL, amount REAL NOT NULL CHECK (amount >= 0), use TEXT NOT NULL CHECK (use IN ('mash', 'boil', 'whirlpool', 'dryHop', 'fermenter')), timeMin INTEGER, startDay INTEGER, potentialSG REAL, colorEBC REAL, alphaPct REAL, attenuationPct REAL, yeastKind TEXT, cellsPerGram REAL, cellsPerPack REAL, packG REAL, fermentationType TEXT, canIbu REAL, canKg REAL);
+CREATE INDEX recipeIngredientsByRecipe ON recipeIngredients (recipeId, position);
+CREATE TABLE ingredients (id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, type TEXT NOT NULL CHECK (type IN ('grain', 'extract', 'sugar', 'hop', 'spice', 'yeast', 'other')), potentialSG REAL, colorEBC REAL, alphaPct REAL, attenuationPct REAL, yeastKind TEXT, cellsPerGram REAL, cellsPerPack REAL, packG REAL, fermentationType TEXT, canIbu REAL, canKg REAL);
+CREATE TABLE mashSteps (id TEXT PRIMARY KEY NOT NULL, recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE, position INTEGER NOT NULL, tempC REAL NOT NULL, minutes INTEGER NOT NULL CHECK (minutes >= 0));
+CREATE INDEX mashStepsByRecipe ON mashSteps (recipeId, position);
+CREATE TABLE brewSessions (recipeId TEXT PRIMARY KEY NOT NULL REFERENCES recipes ON DELETE CASCADE, mashWaterL REAL, retentionLPerKg REAL, preBoilL REAL, preBoilSG REAL, preBoilTempC REAL, wortL REAL, waterAddedL REAL, measuredOG REAL, fermentationType TEXT CHECK (fermentationType IN ('ale', 'lager')), bottlingFG REAL, bottlingL REAL, bottlingTempC REAL, co2Vol REAL, sugarType TEXT CHECK (sugarType IN ('dextrose', 'sucrose')), bottledAt TEXT);
+CREATE TABLE phaseNotes (id TEXT PRIMARY KEY NOT NULL, recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE, phase TEXT NOT NULL, text TEXT NOT NULL, photoNames TEXT NOT NULL, UNIQUE (recipeId, phase));
+CREATE TABLE readings (id TEXT PRIMARY KEY NOT NULL, recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE, takenAt TEXT NOT NULL, sg REAL NOT NULL, tempC REAL NOT NULL);
+CREATE INDEX readingsByRecipe ON readings (recipeId, takenAt);
+CREATE TABLE tastings (recipeId TEXT PRIMARY KEY NOT NULL REFERENCES recipes ON DELETE CASCADE, appearance INTEGER NOT NULL CHECK (appearance BETWEEN 1 AND 5), aroma INTEGER NOT NULL CHECK (aroma BETWEEN 1 AND 5), flavour INTEGER NOT NULL CHECK (flavour BETWEEN 1 AND 5), mouthfeel INTEGER NOT NULL CHECK (mouthfeel BETWEEN 1 AND 5), overall INTEGER NOT NULL CHECK (overall BETWEEN 1 AND 5), comment TEXT NOT NULL);
+CREATE TABLE timerRuns (id TEXT PRIMARY KEY NOT NULL, recipeId TEXT REFERENCES recipes ON DELETE CASCADE, kind TEXT NOT NULL CHECK (kind IN ('mash', 'boil', 'free')), label TEXT NOT NULL, startedAt INTEGER NOT NULL, endsAt INTEGER, remainingSec INTEGER, cues TEXT NOT NULL, waitBetweenSteps INTEGER NOT NULL, releasedCues INTEGER NOT NULL, scheduledNotificationIds TEXT NOT NULL, CHECK ((endsAt IS NULL) <> (remainingSec IS NULL)), UNIQUE (recipeId, kind));
+
+INSERT INTO recipes VALUES ('cd7601ee-fcf7-413f-bd39-19decf92668b', 'Kölsch''s cousin 🍺', 'allGrain', 'american-ipa', 20, 25, 60, 72, 'tasted', 'pacific-glare', '{"summary":"A modern West Coast IPA with no crystal malt at all: golden, lean and snappy, with passion fruit, blueberry and a dank edge from a heavy dose of Mosaic and Strata.","tips":["Acidify the mash to about pH 5.3. Dry hopping pushes the pH back up, and a high pH makes so lean a beer taste harsh.","BRY-97 can take a day and a half to show any life. Give it that long before you pitch more.","If you cannot get Cryo hops, use twice the weight of ordinary Mosaic pellets."],"difficulty":"moderate","fermentationType":"ale","fermentTempC":18,"fermentDays":18,"co2Vol":2.6,"weeksToReady":5,"process":["Ferment at 18 °C (64 °F) for four days, then let the beer rise to 20 °C (68 °F).","Add the dry hops on day 9 and take them out on day 12.","Once the gravity is steady and a warmed sample has no buttery smell, chill to 2 °C (36 °F) for the last three days and package the clear beer."],"substituteYeast":"SafAle US-05"}', '2025-03-01T10:00:00.000Z', '2025-03-01T10:00:00.000Z', '2025-03-28T02:00:00.000Z');
+INSERT INTO recipes VALUES ('b4addbac-24aa-410f-9eb6-706138971f47', 'Turf Stack Kit Stout', 'kit', 'irish-stout', 22, 4, 0, 50, 'draft', 'turf-stack-kit-stout', '{"summary":"A pale can supplies the bitterness and freshly steeped grain supplies the black. The result is a light, dry stout that smells of ground coffee and cocoa.","tips":["Buy the grain crushed and steep it in a bag. Remove the bag, bring the liquid just to the boil to sanitise it, then dissolve the can and the dry extract in it off the heat. Top up with cold water and pitch below 22 °C (72 °F).","A stout can already holds its roast, but it tastes more of liquorice than coffee. Starting from a pale can is what lets the fresh grain show.","Nottingham ferments drier than the sachet under the lid, which is what an Irish stout needs. Keep the sachet as a spare."],"difficulty":"easy","fermentationType":"ale","fermentTempC":18,"fermentDays":14,"co2Vol":2,"weeksToReady":4,"process":[],"substituteYeast":"SafAle US-05"}', NULL, '2025-03-29T02:00:00.000Z', '2025-03-29T02:00:00.000Z');
+INSERT INTO recipes VALUES ('16b625e7-4115-4001-915e-b79061224bfa', 'Resin and Rind', 'allGrain', 'american-ipa', 20, 25, 60, 72, 'brewing', 'resin-and-rind', '{"summary":"A deep gold IPA in the classic American mould, with grapefruit peel, pine and a little toast. The bitterness is firm and the finish dry.","tips":["Use gypsum to bring sulphate to about 250 ppm, with chloride near 50 ppm. In soft water the same hops taste blunt.","Dry hops can restart fermentation, even in beer that had stopped. Lift them out on day 14, and bottle three days later only if the gravity has not moved.","Chill the bottles as soon as they have carbonated and drink them within two months, while the pine is still fresh."],"difficulty":"moderate","fermentationType":"ale","fermentTempC":18,"fermentDays":17,"co2Vol":2.4,"weeksToReady":4,"process":[],"substituteYeast":"LalBrew BRY-97"}', '2025-03-29T02:01:00.000Z', '2025-03-29T02:01:00.000Z', '2025-03-29T02:11:00.000Z');
+
+INSERT INTO recipeIngredients VALUES ('8e93ab55-d2ce-4df6-99b2-89dc93aca3b2', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 0, 'pale-ale-malt', 'Pale Ale Malt', 'grain', 4.4, 'mash', NULL, NULL, 1.037, 6.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('af715f40-e2ba-4c6b-a83f-7ed6ee86802e', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 1, 'munich-malt-10l', 'Munich Malt 10L', 'grain', 0.65, 'mash', NULL, NULL, 1.036, 25, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('5fb54545-45b6-4d36-85f6-5aabc938ecef', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 2, 'dextrose', 'Dextrose', 'sugar', 0.25, 'boil', 10, NULL, 1.042, 0, NULL, 100, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('f79a28a9-38c6-4f3e-be4b-8f72cf6182b2', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 3, 'warrior', 'Warrior', 'hop', 0.016, 'boil', 60, NULL, NULL, NULL, 16, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('13576859-5137-4d26-a37f-7727dee83a71', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 4, 'simcoe', 'Simcoe', 'hop', 0.02, 'boil', 20, NULL, NULL, NULL, 13, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('080ee754-06c0-4312-a5da-9618e168a5e5', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 5, 'whirlfloc', 'Whirlfloc', 'other', 0.001, 'boil', 10, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('8141a372-451a-4367-bef9-7de9b9bfce4d', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 6, 'mosaic', 'Mosaic', 'hop', 0.04, 'whirlpool', 15, NULL, NULL, NULL, 12.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('0fa56723-36f3-4e1e-b803-60653e02f6fb', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 7, 'strata', 'Strata', 'hop', 0.03, 'whirlpool', 15, NULL, NULL, NULL, 12, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('f6851e1a-47a7-4827-a220-630ec653f91e', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 8, 'strata', 'Strata', 'hop', 0.06, 'dryHop', 4320, 9, NULL, NULL, 12, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('8e7c2ecf-889e-4d2f-a670-2c64a5ce2325', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 9, 'mosaic-cryo', 'Mosaic Cryo', 'hop', 0.04, 'dryHop', 4320, 9, NULL, NULL, 22, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('0101bdd1-2aa2-4085-9514-d1cb6ce7efd2', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 10, 'columbus', 'Columbus', 'hop', 0.015, 'dryHop', 4320, 9, NULL, NULL, 15.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('3a8fc9e4-c977-4891-86dc-3d960d0dec76', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 11, 'lalbrew-bry-97', 'LalBrew BRY-97', 'yeast', 0.022, 'fermenter', NULL, NULL, NULL, NULL, NULL, 80, 'dry', 20, NULL, 11, 'ale', NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('1f972ce0-f04e-4bd3-8a7e-9838ab63c9a3', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 12, '0fd9de0f-b623-4a11-a7f5-51e559091878', 'Garden hop', 'hop', 0.012, 'boil', 60, NULL, NULL, NULL, 4.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('b0ce3458-45d8-4caf-9d01-143b41940f5b', 'b4addbac-24aa-410f-9eb6-706138971f47', 0, 'roasted-barley', 'Roasted Barley', 'grain', 0.4, 'mash', NULL, NULL, 1.03, 1333, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('0658cdea-cbf4-46a1-a95e-c7fbdb35e143', 'b4addbac-24aa-410f-9eb6-706138971f47', 1, 'chocolate-malt', 'Chocolate Malt', 'grain', 0.1, 'mash', NULL, NULL, 1.03, 932, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('148b75d1-e519-4428-ac67-06f81afaebf4', 'b4addbac-24aa-410f-9eb6-706138971f47', 2, 'coopers-draught-kit', 'Coopers Draught Kit', 'extract', 1.7, 'fermenter', NULL, NULL, 1.036, 24, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 420, 1.7);
+INSERT INTO recipeIngredients VALUES ('7f5aba2a-ad6b-4746-8fb5-65145a5a803f', 'b4addbac-24aa-410f-9eb6-706138971f47', 3, 'light-dry-malt-extract', 'Light Dry Malt Extract', 'extract', 0.9, 'fermenter', NULL, NULL, 1.044, 9.2, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('1d16b355-d1b3-4aec-aa8c-36c0aaf82a0c', 'b4addbac-24aa-410f-9eb6-706138971f47', 4, 'lalbrew-nottingham', 'LalBrew Nottingham', 'yeast', 0.011, 'fermenter', NULL, NULL, NULL, NULL, NULL, 80, 'dry', 20, NULL, 11, 'ale', NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('8726c0f8-80d8-4155-bd61-7ce5ee091043', '16b625e7-4115-4001-915e-b79061224bfa', 0, 'pale-malt-2-row', 'Pale Malt (2-Row)', 'grain', 4.75, 'mash', NULL, NULL, 1.037, 3.6, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('7d7a835d-b198-4acd-a12e-1bcd2fe888e7', '16b625e7-4115-4001-915e-b79061224bfa', 1, 'munich-malt-light', 'Munich Malt Light', 'grain', 0.6, 'mash', NULL, NULL, 1.037, 15, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('c478c2e4-d713-4d20-bd23-4f5c030b9672', '16b625e7-4115-4001-915e-b79061224bfa', 2, 'crystal-40l', 'Crystal 40L', 'grain', 0.25, 'mash', NULL, NULL, 1.034, 105, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('ab1fa2e5-9680-46c3-870e-ebfa660062ed', '16b625e7-4115-4001-915e-b79061224bfa', 3, 'columbus', 'Columbus', 'hop', 0.02, 'boil', 60, NULL, NULL, NULL, 15.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('4b9ae5e0-1312-42f9-84e1-b24caead4713', '16b625e7-4115-4001-915e-b79061224bfa', 4, 'centennial', 'Centennial', 'hop', 0.025, 'boil', 10, NULL, NULL, NULL, 10, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('eeaf7f64-6285-4540-8fef-d3e6f06e3ae0', '16b625e7-4115-4001-915e-b79061224bfa', 5, 'chinook', 'Chinook', 'hop', 0.015, 'boil', 10, NULL, NULL, NULL, 13, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('bd428c7a-84db-42e1-91de-3b14fe6a8937', '16b625e7-4115-4001-915e-b79061224bfa', 6, 'whirlfloc', 'Whirlfloc', 'other', 0.001, 'boil', 10, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('63f7d603-fd01-4fc7-960d-77a1a3a3265e', '16b625e7-4115-4001-915e-b79061224bfa', 7, 'centennial', 'Centennial', 'hop', 0.03, 'whirlpool', 20, NULL, NULL, NULL, 10, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('64607b24-9ba0-4258-a1a6-beb512ae9dc1', '16b625e7-4115-4001-915e-b79061224bfa', 8, 'simcoe', 'Simcoe', 'hop', 0.03, 'whirlpool', 20, NULL, NULL, NULL, 13, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('fd797824-1e0e-44bc-a67b-900755d29a44', '16b625e7-4115-4001-915e-b79061224bfa', 9, 'centennial', 'Centennial', 'hop', 0.04, 'dryHop', 5760, 10, NULL, NULL, 10, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('e61aca7d-b5a8-479c-a763-0393fd723ff8', '16b625e7-4115-4001-915e-b79061224bfa', 10, 'simcoe', 'Simcoe', 'hop', 0.04, 'dryHop', 5760, 10, NULL, NULL, 13, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('66840841-85ed-44d0-9f56-c4cee7b68e55', '16b625e7-4115-4001-915e-b79061224bfa', 11, 'amarillo', 'Amarillo', 'hop', 0.03, 'dryHop', 5760, 10, NULL, NULL, 9, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO recipeIngredients VALUES ('6ee09451-a4d3-40a5-9313-7b2a8a4136c0', '16b625e7-4115-4001-915e-b79061224bfa', 12, 'safale-us-05', 'SafAle US-05', 'yeast', 0.0115, 'fermenter', NULL, NULL, NULL, NULL, NULL, 81, 'dry', 20, NULL, 11.5, 'ale', NULL, NULL);
+
+INSERT INTO ingredients VALUES ('0fd9de0f-b623-4a11-a7f5-51e559091878', 'Garden hop', 'hop', NULL, NULL, 4.5, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+
+INSERT INTO mashSteps VALUES ('acbfa197-0c78-4fbd-97dd-aa2dc0b4e07b', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 0, 64, 45);
+INSERT INTO mashSteps VALUES ('a54f5dbb-d674-4c99-bb18-f9158a0a4434', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 1, 71, 15);
+INSERT INTO mashSteps VALUES ('67627d86-70cc-4006-92b0-0cd0ff81d197', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 2, 76, 10);
+INSERT INTO mashSteps VALUES ('49dcd2c1-0dde-46a3-a8d2-b7fbad06ee22', 'b4addbac-24aa-410f-9eb6-706138971f47', 0, 68, 30);
+INSERT INTO mashSteps VALUES ('637d51c8-04d4-4fbe-b3e3-221a69ee0d99', '16b625e7-4115-4001-915e-b79061224bfa', 0, 65, 60);
+INSERT INTO mashSteps VALUES ('4f20c273-1e92-4fa3-a90a-f279b31577d9', '16b625e7-4115-4001-915e-b79061224bfa', 1, 76, 10);
+
+INSERT INTO brewSessions VALUES ('cd7601ee-fcf7-413f-bd39-19decf92668b', 31, 1.1, 25, 1.043, 30, 19, 1, 1.061, 'ale', 1.011, 20, 21, 2.6, 'dextrose', '2025-03-11T10:00:00.000Z');
+INSERT INTO brewSessions VALUES ('b4addbac-24aa-410f-9eb6-706138971f47', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+INSERT INTO brewSessions VALUES ('16b625e7-4115-4001-915e-b79061224bfa', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL);
+
+INSERT INTO phaseNotes VALUES ('cd7601ee-fcf7-413f-bd39-19decf92668b/recipe', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 'recipe', 'First try,
+with "garden" hops', '[]');
+INSERT INTO phaseNotes VALUES ('cd7601ee-fcf7-413f-bd39-19decf92668b/preBoil', 'cd7601ee-fcf7-413f-bd39-19decf92668b', 'preBoil', 'Slow runoff', '["273f9615-a705-42b4-b02b-6925dbb05dc7.jpg"]');
+
+INSERT INTO readings VALUES ('f10277b4-da51-4403-a755-2bfc83885820', 'cd7601ee-fcf7-413f-bd39-19decf92668b', '2025-03-06T10:00:00.000Z', 1.03, 19.5);
+INSERT INTO readings VALUES ('1bf23546-d114-4062-b47a-61c0e3c760ae', 'cd7601ee-fcf7-413f-bd39-19decf92668b', '2025-03-11T10:00:00.000Z', 1.011, 19.5);
+
+INSERT INTO tastings VALUES ('cd7601ee-fcf7-413f-bd39-19decf92668b', 4, 4, 4, 4, 4, 'Crisp');
+
+INSERT INTO timerRuns VALUES ('1ec1ea90-7411-4f2d-9318-83d2dd1c74ff', '16b625e7-4115-4001-915e-b79061224bfa', 'mash', 'Resin and Rind', 1743213660, NULL, 3600, '[{"key":"637d51c8-04d4-4fbe-b3e3-221a69ee0d99","action":"endStep","atSec":3600,"tempC":65,"minutes":60,"nextTempC":76},{"key":"4f20c273-1e92-4fa3-a90a-f279b31577d9","action":"endStep","atSec":4200,"tempC":76,"minutes":10,"nextTempC":null}]', 1, 0, '[]');
+INSERT INTO timerRuns VALUES ('73a9fcf6-9913-4907-a4f0-ff5dc79438f0', '16b625e7-4115-4001-915e-b79061224bfa', 'boil', 'Resin and Rind', 1743214260, 1743217860, NULL, '[{"key":"ab1fa2e5-9680-46c3-870e-ebfa660062ed","action":"boil","atSec":0,"name":"Columbus","type":"hop","amount":0.02,"timeMin":60,"seen":true},{"key":"4b9ae5e0-1312-42f9-84e1-b24caead4713","action":"boil","atSec":3000,"name":"Centennial","type":"hop","amount":0.025,"timeMin":10},{"key":"eeaf7f64-6285-4540-8fef-d3e6f06e3ae0","action":"boil","atSec":3000,"name":"Chinook","type":"hop","amount":0.015,"timeMin":10},{"key":"bd428c7a-84db-42e1-91de-3b14fe6a8937","action":"boil","atSec":3000,"name":"Whirlfloc","type":"other","amount":0.001,"timeMin":10},{"key":"end","action":"flameOut","atSec":3600,"timeMin":60},{"key":"63f7d603-fd01-4fc7-960d-77a1a3a3265e","action":"whirlpool","atSec":3600,"name":"Centennial","type":"hop","amount":0.03,"timeMin":20},{"key":"64607b24-9ba0-4258-a1a6-beb512ae9dc1","action":"whirlpool","atSec":3600,"name":"Simcoe","type":"hop","amount":0.03,"timeMin":20}]', 0, 1, '["73a9fcf6-9913-4907-a4f0-ff5dc79438f0@1743214260","73a9fcf6-9913-4907-a4f0-ff5dc79438f0@1743217200","73a9fcf6-9913-4907-a4f0-ff5dc79438f0@1743217260","73a9fcf6-9913-4907-a4f0-ff5dc79438f0@1743217800","73a9fcf6-9913-4907-a4f0-ff5dc79438f0@1743217860"]');
+INSERT INTO timerRuns VALUES ('8e26a31b-0a61-4381-bcb8-d39e8517a914', NULL, 'free', 'Chiller', 1743214260, 1743215160, NULL, '[{"key":"end","action":"ring","atSec":900}]', 0, 0, '["8e26a31b-0a61-4381-bcb8-d39e8517a914@1743215100","8e26a31b-0a61-4381-bcb8-d39e8517a914@1743215160"]');
