@@ -63,6 +63,14 @@ export function LineTable({ title, rows }) {
 export const lineTables = (recipe, units) =>
   describeLines(recipe, units).map((section) => <LineTable key={section.title} {...section} />);
 
+export function WaterSection({ recipe, units }) {
+  return (
+    <Section title="Water and boil">
+      <FactList facts={waterFacts(recipe, units)} />
+    </Section>
+  );
+}
+
 function GuideSections({ recipe, units }) {
   const { process, tips } = recipe.guide;
   return (
@@ -95,9 +103,7 @@ export const RecipeSheet = memo(function RecipeSheet({ recipe, units }) {
             <FactList facts={mashStepFacts(recipe, units)} />
           </Section>
         )}
-        <Section title="Water and boil">
-          <FactList facts={waterFacts(recipe, units)} />
-        </Section>
+        <WaterSection recipe={recipe} units={units} />
         {recipe.guide ? <GuideSections recipe={recipe} units={units} /> : null}
       </BelowTheFold>
     </>

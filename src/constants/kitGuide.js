@@ -15,7 +15,7 @@ export const KIT_GUIDE = {
     "OG and FG measure the sugar before and after fermenting. ABV is the strength, IBU the bitterness and SRM the colour. Choose a style to see how they compare.",
   ],
   mash: [
-    "Most kits skip this. If yours lists grain, put it in a bag and steep it in a pan of hot water at the step's temperature.",
+    "If your kit lists grain, put it in a bag and steep it in a pan of hot water at the step's temperature.",
     "The timer tells you when to lift the bag out. Boil the liquid for a few minutes before it joins the hot mix.",
   ],
   filter: [
@@ -23,11 +23,11 @@ export const KIT_GUIDE = {
   ],
   preBoil: ["This checks how much sugar a mash gave. A can's sugar is already made, so skip it."],
   boil: [
-    "A can is already boiled and hopped. Boiling it again drives off the aroma, so skip this.",
+    "A can is already boiled and hopped. Boiling it again drives off the aroma, so skip this. Any hops to steep are listed on the Fermenter tab.",
   ],
   fermenter: [
     "Clean and sanitise everything that will touch the beer. Dissolve the can and sugar in hot water in the fermenter: that is the wort before water.",
-    "Water added is the cold water that brings it up to the batch volume. Stir hard, and aim for about 20 °C (68 °F).",
+    "Water added is the cold water that brings it up to the batch volume. Stir hard, and aim for the yeast's temperature, about 20 °C (68 °F) for most ales.",
     "Float a hydrometer in a sample and enter the number at the surface as Measured OG. You can leave it empty.",
   ],
   pitching: [

@@ -1,6 +1,8 @@
 import { pick } from "../utils/objects.js";
 import { PHASES } from "./labels.js";
 
+export const STACK_ID = "stack";
+
 export const PRODUCTION_TABS = pick(PHASES, [
   "mash",
   "filter",

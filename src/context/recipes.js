@@ -59,8 +59,9 @@ const saveStage = (id, write, values, reached) =>
   });
 
 export function saveSession(id, changes) {
-  const isPreBoilEntry = (changes.preBoilL ?? changes.preBoilSG) != null;
-  return saveStage(id, writeSession, changes, isPreBoilEntry && "brewing");
+  // A kit has no timer or pre-boil, so its first sign of being brewed is its measured OG.
+  const isMeasured = (changes.preBoilL ?? changes.preBoilSG ?? changes.measuredOG) != null;
+  return saveStage(id, writeSession, changes, isMeasured && "brewing");
 }
 
 export const saveBottling = ({ id, session }, bottling) =>

@@ -1,6 +1,7 @@
 // Glenn Tinseth's model: utilisation is a gravity factor times a boil-time factor.
 
-/** A stand at about 80 °C isomerises roughly a quarter as fast as a boil. */
+/** A stand at about this temperature isomerises roughly a quarter as fast as a boil. */
+export const WHIRLPOOL_TEMP_C = 80;
 const WHIRLPOOL_SHARE = 0.25;
 
 const LOG_GRAVITY_BASE = Math.log(0.000125);

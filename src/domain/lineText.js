@@ -1,6 +1,6 @@
 import { FERMENTATION_TYPES, USES, YEAST_KINDS } from "../constants/labels.js";
 import { counted, roundTo } from "../utils/numbers.js";
-import { minutesBoiled } from "./bitterness.js";
+import { minutesBoiled, WHIRLPOOL_TEMP_C } from "./bitterness.js";
 import { gristPctPerLine, inOrderOfUse, isInSection, SECTIONS } from "./lines.js";
 import { ibuPerLine } from "./recipeStats.js";
 import { cansOf } from "./scaling.js";
@@ -22,9 +22,16 @@ function packagingText(line) {
   return line.packG && counted(roundTo((line.amount * 1000) / line.packG, 2), "pack");
 }
 
-function timingText(line, { boilMin }) {
-  if (line.use === "boil") return `Boil ${minutesBoiled(line, boilMin)} min`;
-  if (line.use === "whirlpool") return `Whirlpool ${line.timeMin} min`;
+export const hopStandText = (units) =>
+  `at about ${quantityText(WHIRLPOOL_TEMP_C, "temperature", units)}`;
+
+function timingText(line, { boilMin }, units) {
+  if (line.use === "boil") {
+    return `Boil ${minutesBoiled(line, boilMin)} min${line.timeMin > boilMin ? " (the whole boil)" : ""}`;
+  }
+  if (line.use === "whirlpool") {
+    return `Whirlpool ${line.timeMin} min${line.type === "hop" ? ` ${hopStandText(units)}` : ""}`;
+  }
   if (line.use !== "dryHop")
     return line.type !== "grain" && line.type !== "yeast" && USES[line.use];
   const start = line.startDay == null ? "" : ` from day ${line.startDay}`;
@@ -66,7 +73,7 @@ export function describeLines(recipe, units) {
     name: line.name,
     amount: amountText(line, units),
     detail: dotted(
-      timingText(line, recipe),
+      timingText(line, recipe, units),
       figuresText(line),
       line.use !== "dryHop" && contributions[line.index],
       packagingText(line),

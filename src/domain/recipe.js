@@ -60,18 +60,23 @@ export function firstPhase({ method, mashSteps }) {
   return method === "kit" ? "fermenter" : "boil";
 }
 
-function brewDayPhase(recipe) {
+function brewDayPhase(recipe, timer) {
   const { measuredOG, wortL, waterAddedL, preBoilSG } = recipe.session;
+  if (timer && !timer.isFinished) return timer.kind;
   if ((measuredOG ?? wortL ?? waterAddedL) != null) return "fermentation";
-  return preBoilSG == null ? firstPhase(recipe) : "boil";
+  if (preBoilSG != null && timer?.kind !== "boil") return "boil";
+  return timer ? phaseAfter(recipe, timer.kind) : firstPhase(recipe);
 }
 
-/** The phase to work on next, or null when the beer has been tasted. */
-export function nextPhase(recipe, { isFermented }) {
+/**
+ * The phase to work on next, or null when the beer has been tasted. `timer` is the recipe's latest,
+ * if any, as `{kind, isFinished}`.
+ */
+export function nextPhase(recipe, { isFermented, timer }) {
   if (recipe.status === "tasted") return null;
   if (recipe.status === "bottled") return "tasting";
   if (recipe.status === "fermenting") return isFermented ? "bottling" : "fermentation";
-  return brewDayPhase(recipe);
+  return brewDayPhase(recipe, timer);
 }
 
 /** The phase that follows `phase`. After a steep there is nothing to filter or measure. */

@@ -1,7 +1,7 @@
 // Which notifications the phone should hold for a set of runs, and what each one says.
 import { orderedBy } from "../utils/ordering.js";
 import { WARNING_SEC } from "./timerPlan.js";
-import { elapsedSec, reachableCues, timedAlerts } from "./timerRun.js";
+import { elapsedSec, isStale, reachableCues, timedAlerts } from "./timerRun.js";
 import { alertText, runTitle } from "./timerText.js";
 
 /** iOS keeps only 64 pending notifications for an app. */
@@ -38,7 +38,8 @@ export const notificationsFired = ({ runs, since, now, units }) =>
     const alert = timedAlerts(run)
       .filter(({ fireAt }) => fireAt > since && fireAt <= now)
       .at(-1);
-    return alert ? notificationOf(run, { ...alert, atSec: elapsedSec(run, now) }, units) : [];
+    if (!alert || isStale(run, now)) return [];
+    return notificationOf(run, { ...alert, atSec: elapsedSec(run, now) }, units);
   });
 
 /** A closed app cannot schedule more, so the last alert that fits asks for it to be opened. */

@@ -14,9 +14,9 @@ export function boilCues({ boilMin, lines }) {
   const cuesFor = (use, minutesLeft) =>
     lines.flatMap((line, index) => {
       if (line.use !== use || !(line.amount > 0)) return [];
-      const { id = index, name, amount, timeMin } = line;
+      const { id = index, name, type, amount, timeMin } = line;
       const atSec = (boilMin - minutesLeft(line)) * 60;
-      return { key: id, action: use, atSec, name, amount, timeMin };
+      return { key: id, action: use, atSec, name, type, amount, timeMin };
     });
   return inTimeOrder([
     { key: "end", action: "flameOut", atSec: boilMin * 60, timeMin: boilMin },

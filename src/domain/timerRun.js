@@ -5,6 +5,8 @@ import { alertsOf, lengthSec } from "./timerPlan.js";
 
 const EXTENSION_SEC = 60;
 
+const STALE_SEC = 12 * 3600;
+
 /** With "Wait between steps" on, the point at which the run stops until it is resumed. */
 function holdSec({ waitBetweenSteps, cues, releasedCues }) {
   const atSec = cues[releasedCues]?.atSec;
@@ -26,6 +28,10 @@ export function runState(run, now) {
   if (elapsed === holdSec(run)) return "waiting";
   return run.endsAt === null ? "paused" : "running";
 }
+
+/** A run that finished so long ago that it is no longer worth the brewer's attention. */
+export const isStale = (run, now) =>
+  runState(run, now) === "finished" && now - (run.endsAt ?? run.startedAt) > STALE_SEC;
 
 export const pastCues = (run, now) => run.cues.filter((cue) => cue.atSec <= elapsedSec(run, now));
 

@@ -1,5 +1,6 @@
 import { PHASES } from "../constants/labels.js";
 import { counted } from "../utils/numbers.js";
+import { hopStandText } from "./lineText.js";
 import { alertsOf, lengthSec, WARNING_SEC } from "./timerPlan.js";
 import { quantityText, weightText } from "./units.js";
 
@@ -18,12 +19,19 @@ const PHRASES = {
 
 const areAdditions = (cues) => cues.every((cue) => cue.action === "boil");
 
-const phrases = (cues, units) => cues.map((cue) => PHRASES[cue.action](cue, units)).join("; ");
+const isHopStand = (cue) => cue.action === "whirlpool" && cue.type === "hop";
+
+function phrases(cues, units) {
+  const texts = cues.map((cue) => PHRASES[cue.action](cue, units));
+  const firstHop = cues.findIndex(isHopStand);
+  if (firstHop >= 0) texts[firstHop] = `${hopStandText(units)}, ${texts[firstHop]}`;
+  return texts.join("; ");
+}
 
 const listed = (cues, units) =>
   areAdditions(cues) ? cues.map((cue) => addition(cue, units)).join(", ") : phrases(cues, units);
 
-/** "Add 30 g Cascade, 5 g Irish Moss" or "Flame out; whirlpool 50 g Citra for 20 min". */
+/** "Add 30 g Cascade, 5 g Irish Moss" or "Flame out; at about 80 °C, whirlpool 50 g …". */
 export function cuesText(cues, units) {
   const text = listed(cues, units);
   return areAdditions(cues) ? `Add ${text}` : text[0].toUpperCase() + text.slice(1);

@@ -5,17 +5,18 @@ import { ask } from "../context/messages";
 import { useEntries } from "./useEntryForm";
 import { SAVE_FAILED, useTask } from "./useTask";
 
-const LEAVE_QUESTION = {
+const leaveQuestion = (effect) => ({
   title: "Save your changes?",
-  message: "They will be lost if you leave without saving.",
+  message: `They will be lost if you leave without saving. ${effect}`.trim(),
   actions: { discard: "Discard", cancel: "Cancel", save: "Save" },
-};
+});
 
 /**
  * Saves a form on the way out of its screen. `submit(leave)` validates, awaits `save(value)` and
- * calls `leave` with its result. Leaving any other way with unsaved edits asks first.
+ * calls `leave` with its result. Leaving any other way with unsaved edits asks first, and tells any
+ * further `effect` that saving has.
  */
-export function useFormSave(form, save, { isGuarded = true } = {}) {
+export function useFormSave(form, save, { isGuarded = true, effect = "" } = {}) {
   const navigation = useNavigation();
   const { run, failure } = useTask(SAVE_FAILED);
   const isDone = useRef(false);
@@ -38,7 +39,7 @@ export function useFormSave(form, save, { isGuarded = true } = {}) {
   usePreventRemove(isGuarded && isEdited, async ({ data }) => {
     const leave = () => navigation.dispatch(data.action);
     if (isDone.current) return leave();
-    const answer = await ask(LEAVE_QUESTION);
+    const answer = await ask(leaveQuestion(effect));
     if (answer === "discard") leave();
     if (answer === "save") await submit(leave);
   });

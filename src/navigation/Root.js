@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useState } from "react";
 import { STACK_PROPS } from "../components/navigatorProps";
 import { Recovery } from "../components/Recovery";
-import { timerRoute } from "../constants/routes";
+import { STACK_ID, timerRoute } from "../constants/routes";
 import { onNotificationTap } from "../context/device";
 import { useStartup } from "../hooks/useStartup";
 import { colors } from "../theme";
@@ -40,7 +40,7 @@ function Navigation() {
         documentTitle={DOCUMENT_TITLE}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator {...STACK_PROPS}>
+        <Stack.Navigator id={STACK_ID} {...STACK_PROPS}>
           <Stack.Screen name="Home" component={HomeTabs} />
           {Object.entries(STACK_SCREENS).map(([name, load]) => (
             <Stack.Screen key={name} name={name} getComponent={load} />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
 import { timerRoute } from "../constants/routes";
-import { runState } from "../domain/timerRun";
+import { isStale, runState } from "../domain/timerRun";
 import { runTitle, STATE_LABELS } from "../domain/timerText";
 import { useRuns, useRunValue } from "../hooks/useRuns";
 import { RunClock } from "../screens/common/RunClock";
@@ -32,7 +32,7 @@ function RunLink({ run }) {
 
 /** Every timer, above the home tabs, as a way back to it. */
 export function RunningTimers() {
-  const runs = useRuns();
+  const runs = useRunValue(useRuns(), (all, now) => all.filter((run) => !isStale(run, now)));
   if (runs.length === 0) return null;
   return (
     <View style={styles.list}>

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { baseRecipe, fermentable, hop, malt, yeast } from "../../../test/recipes";
 import { boilTimeFactor, gravityFactor } from "../bitterness";
+import { shadeIndex } from "../colour";
 import { dilute } from "../dilution";
 import { isTargetReached } from "../fermentation";
 import { alcoholByVolume } from "../gravity";
@@ -50,6 +51,8 @@ test.each([
     "20.6",
     basePlus(hop({ use: "whirlpool", amount: 0.1, alphaPct: 12, timeMin: 20 })).ibu,
   ],
+  ["FG with a second, drier yeast", "1.0052", basePlus(yeast({ attenuationPct: 90 })).fg],
+  ["IBU of a hop timed past the boil", "34.0", basePlus(hop({ timeMin: 90 })).ibu],
   ["dry hop IBU", "0.0", basePlus(hop({ use: "dryHop" })).ibu],
   ["partial boil IBU", "25.8", extractIbu(12)],
   ["full boil IBU", "34.7", extractIbu(25)],
@@ -59,6 +62,22 @@ test.each([
     "75.6",
     actualEfficiencyPct(baseRecipe({ session: { preBoilL: 25, preBoilSG: 1.042 } })),
   ],
+  [
+    "efficiency less 184 points of mashed sugar",
+    "62.4",
+    actualEfficiencyPct({
+      lines: [malt(), fermentable({ use: "mash", amount: 0.5, potentialSG: 1.044 })],
+      session: { preBoilL: 25, preBoilSG: 1.042 },
+    }),
+  ],
+  [
+    "efficiency from a sample at 40 °C",
+    "86.6",
+    actualEfficiencyPct(
+      baseRecipe({ session: { preBoilL: 25, preBoilSG: 1.042, preBoilTempC: 40 } }),
+    ),
+  ],
+  ["the last shade, for SRM 80", "240", shadeIndex(80)],
   ["diluted volume", "25", diluted.litres],
   ["diluted OG", "1.040", diluted.og],
   ["diluted IBU", "27.7", diluted.ibu],
@@ -84,6 +103,19 @@ test.each([
 
 test("without yeast there is no FG or ABV", () => {
   expect(recipeStats(baseRecipe({ lines: [malt()] }))).toMatchObject({ fg: null, abv: null });
+});
+
+test("priming counts anything above 35 °C as 35", () => {
+  expect(priming({ tempC: 60 })).toBe(priming({ tempC: 35 }));
+  expect(priming({ tempC: 35 })).toBeGreaterThan(priming({ tempC: 30 }));
+});
+
+test("the latest reading is the last taken, not the last entered", () => {
+  const readings = [
+    { takenAt: "2027-01-09", sg: 1.011 },
+    { takenAt: "2027-01-02", sg: 1.04 },
+  ];
+  expect(isTargetReached(readings, 1.011)).toBe(true);
 });
 
 test("the target is reached within one whole point", () => {

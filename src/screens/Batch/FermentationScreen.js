@@ -14,8 +14,11 @@ import { useOpenPhase } from "../../hooks/useOpenPhase";
 import { useJournal } from "../../hooks/useRecipes";
 import { layout, type } from "../../theme";
 import { dateTimeText } from "../../utils/dates";
+import { counted } from "../../utils/numbers";
 import { KitHelp } from "../common/KitHelp";
+import { LinesInUse } from "../common/LinesInUse";
 import { PhaseNotes } from "../common/PhaseNotes";
+import { RecipeProcess } from "../common/RecipeProcess";
 import { withRecipe } from "../common/withRecipe";
 import { FermentationChart } from "./FermentationChart";
 
@@ -49,6 +52,17 @@ function ReadingList({ readings, units, onOpen }) {
   );
 }
 
+const isDryHop = ({ use }) => use === "dryHop";
+
+const stepsLeftText = ({ lines, guide }) =>
+  (lines.some(isDryHop) ? " Finish the dry hops too." : "") +
+  (guide?.process.length ? " This recipe's process may ask for longer." : "");
+
+const planText = ({ guide }, units) =>
+  guide
+    ? `Plan on ${counted(guide.fermentDays, "day")} at ${quantityText(guide.fermentTempC, "temperature", units)}. `
+    : "";
+
 export const FermentationScreen = withRecipe(function Fermentation({ recipe, navigation }) {
   const units = useUnits();
   const { readings } = useJournal(recipe.id);
@@ -67,10 +81,11 @@ export const FermentationScreen = withRecipe(function Fermentation({ recipe, nav
         <Notice
           tone="good"
           title="Target FG reached"
-          text="Before bottling, confirm it with the same reading two or three days apart."
+          text={`Before bottling, confirm it with the same reading two or three days apart.${stepsLeftText(recipe)}`}
         />
       )}
       <KitHelp recipe={recipe} phase="fermentation" />
+      <RecipeProcess recipe={recipe} />
       <Results
         facts={[
           ["OG", statText("og", og)],
@@ -78,6 +93,9 @@ export const FermentationScreen = withRecipe(function Fermentation({ recipe, nav
         ]}
       />
       <Notice text={predictedFg === null && "Add a yeast to the recipe to get a target FG."} />
+      <Text style={type.hint}>
+        {`${planText(recipe, units)}The beer is ready when its gravity is near the target and has stopped falling.`}
+      </Text>
       {readings.length === 0 ? (
         <Text style={type.hint}>No readings yet. Tap + to add a gravity and temperature.</Text>
       ) : (
@@ -88,6 +106,7 @@ export const FermentationScreen = withRecipe(function Fermentation({ recipe, nav
           </Section>
         </>
       )}
+      <LinesInUse recipe={recipe} title="Dry hops" isShown={isDryHop} />
       <ActionButton
         mode="outlined"
         icon="arrow-forward"

@@ -10,12 +10,13 @@ import { duplicateRecipe } from "../../context/recipes";
 import { sendRecord } from "../../context/sendRecord";
 import { useUnits } from "../../context/settings";
 import { batchDate, batchFigures } from "../../domain/batch";
-import { isTargetReached } from "../../domain/fermentation";
+import { hasFinished } from "../../domain/fermentation";
 import { dotted } from "../../domain/lineText";
 import { nextPhase } from "../../domain/recipe";
+import { runState } from "../../domain/timerRun";
 import { useOpenPhase } from "../../hooks/useOpenPhase";
 import { useJournal } from "../../hooks/useRecipes";
-import { useRuns } from "../../hooks/useRuns";
+import { useRuns, useRunValue } from "../../hooks/useRuns";
 import { useTask } from "../../hooks/useTask";
 import { type } from "../../theme";
 import { dateText } from "../../utils/dates";
@@ -27,11 +28,13 @@ import { BatchFigures } from "./BatchFigures";
 import { PhaseRecords } from "./PhaseRecords";
 
 function useNextPhase(recipe, { readings }) {
-  const timer = useRuns().findLast(
-    (run) => run.recipeId === recipe.id && recipe.status === "brewing",
+  const latestRun = useRuns().findLast((run) => run.recipeId === recipe.id);
+  const timer = useRunValue(
+    latestRun,
+    (run, now) => run && { kind: run.kind, isFinished: runState(run, now) === "finished" },
   );
-  const isFermented = isTargetReached(readings, batchFigures(recipe).predictedFg);
-  return timer?.kind ?? nextPhase(recipe, { isFermented });
+  const isFermented = hasFinished(readings, batchFigures(recipe).predictedFg);
+  return nextPhase(recipe, { isFermented, timer });
 }
 
 export const OverviewScreen = withRecipe(function Overview({ recipe, navigation }) {

@@ -8,6 +8,7 @@ import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { useJournal } from "../../hooks/useRecipes";
 import { FormControl, FormEntries } from "../common/FormFields";
+import { KitHelp } from "../common/KitHelp";
 import { SaveFooter } from "../common/SaveFooter";
 import { withRecipe } from "../common/withRecipe";
 
@@ -46,6 +47,7 @@ export const ReadingScreen = withRecipe(function Reading({ recipe, navigation, r
     >
       <FormEntries form={form} fields={READING_FIELDS} />
       <FormControl form={form} name="takenAt" as={DateTimeField} label="Taken" />
+      <KitHelp recipe={recipe} phase="fermentation" />
     </Page>
   );
 });

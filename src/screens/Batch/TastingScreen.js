@@ -18,6 +18,7 @@ export const TastingScreen = withRecipe(function Tasting({ recipe }) {
       recipe={recipe}
       phase="tasting"
       form={form}
+      reaches="tasted"
       save={(tasting) => saveTasting(recipe.id, tasting)}
     >
       {Object.entries(TASTING_CRITERIA).map(([name, label]) => (

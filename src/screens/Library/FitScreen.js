@@ -1,22 +1,18 @@
+import { useMemo, useState } from "react";
 import { Text } from "react-native";
 import { builtInRecipeOf } from "../../context/catalogue";
 import { addRecipe } from "../../context/recipes";
 import { useSettings } from "../../context/settings";
 import { FIELDS } from "../../domain/fields";
 import { readerOf } from "../../domain/readField";
-import { fitRecipe } from "../../domain/scaling";
+import { fitRecipe, newVolumeField } from "../../domain/scaling";
+import { quantityText } from "../../domain/units";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
 import { type } from "../../theme";
-import { pick } from "../../utils/objects";
 import { FormEntries } from "../common/FormFields";
 import { PreviewPage } from "../common/PreviewPage";
 import { SaveFooter } from "../common/SaveFooter";
-
-const MASH_FIELDS = pick(FIELDS, ["batchL", "efficiencyPct"]);
-const VOLUME_FIELD = pick(FIELDS, ["batchL"]);
-
-const read = readerOf(MASH_FIELDS);
 
 export function FitScreen({ navigation, route }) {
   const { builtInId, units } = route.params;
@@ -28,11 +24,17 @@ export function FitScreen({ navigation, route }) {
     batchL: recipe.batchL,
     efficiencyPct: isMashed ? defaultEffPct : recipe.efficiencyPct,
   };
+  const [fields] = useState({
+    batchL: newVolumeField(FIELDS.batchL, recipe),
+    ...(isMashed && { efficiencyPct: FIELDS.efficiencyPct }),
+  });
+  const read = useMemo(() => readerOf(fields), [fields]);
   const form = useEntryForm({ initial, read, units });
   const fit = (batch) => fitRecipe(recipe, batch);
   const { submit, failure } = useFormSave(form, (batch) => addRecipe(fit(batch)), {
     isGuarded: false,
   });
+  const writtenFor = (value, quantity) => `Written for ${quantityText(value, quantity, units)}.`;
   const add = () => submit((copyId) => navigation.popTo("BuiltIn", { builtInId, copyId }));
 
   return (
@@ -45,7 +47,14 @@ export function FitScreen({ navigation, route }) {
         <SaveFooter failure={failure} buttons={[{ label: "Add to my recipes", onPress: add }]} />
       }
     >
-      <FormEntries form={form} fields={isMashed ? MASH_FIELDS : VOLUME_FIELD} />
+      <FormEntries
+        form={form}
+        fields={fields}
+        hints={{
+          batchL: writtenFor(recipe.batchL, "volume"),
+          efficiencyPct: writtenFor(recipe.efficiencyPct, "percent"),
+        }}
+      />
       <Text style={type.hint}>
         {isMashed
           ? "Everything scales with the volume, and the grain also makes up for your efficiency."

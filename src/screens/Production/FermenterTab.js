@@ -2,7 +2,7 @@ import { ActionButton } from "../../components/Buttons";
 import { Results } from "../../components/Facts";
 import { batchFigures, fermenterVolumes } from "../../domain/batch";
 import { statText } from "../../domain/styleFit";
-import { LinesInUse } from "./LinesInUse";
+import { LinesInUse } from "../common/LinesInUse";
 import { SessionField, useResultText } from "./SessionField";
 
 export function FermenterTab({ recipe, onEdit }) {
@@ -12,6 +12,13 @@ export function FermenterTab({ recipe, onEdit }) {
   const hasDryHops = recipe.lines.some((line) => line.use === "dryHop");
   return (
     <>
+      {recipe.boilMin === 0 && (
+        <LinesInUse
+          recipe={recipe}
+          title="Into the hot mix"
+          isShown={({ use }) => use === "boil" || use === "whirlpool"}
+        />
+      )}
       <LinesInUse
         recipe={recipe}
         title="Into the fermenter"
@@ -21,7 +28,7 @@ export function FermenterTab({ recipe, onEdit }) {
         recipe={recipe}
         name="wortL"
         inUse={wortL}
-        hint="All of the wort, with whatever stays behind with the hops."
+        hint={recipe.boilMin > 0 && "All of the wort, with whatever stays behind with the hops."}
       />
       <SessionField recipe={recipe} name="waterAddedL" inUse={waterAddedL} />
       <Results

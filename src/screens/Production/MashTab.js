@@ -1,9 +1,10 @@
 import { ActionButton } from "../../components/Buttons";
+import { WaterSection } from "../../components/RecipeSheet";
 import { Toggle } from "../../components/Toggle";
 import { reportFailure } from "../../context/messages";
-import { useSettings } from "../../context/settings";
+import { useSettings, useUnits } from "../../context/settings";
 import { chooseWaitBetweenSteps } from "../../context/timers";
-import { LinesInUse } from "./LinesInUse";
+import { LinesInUse } from "../common/LinesInUse";
 import { RecipeTimer } from "./RecipeTimer";
 
 export function MashTab({ recipe, onEdit }) {
@@ -26,6 +27,7 @@ export function MashTab({ recipe, onEdit }) {
         }
       />
       <LinesInUse recipe={recipe} title="In the mash" isShown={({ use }) => use === "mash"} />
+      <WaterSection recipe={recipe} units={useUnits()} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { statText } from "../../domain/styleFit";
 import { gramsText, quantityText } from "../../domain/units";
 import { useTask } from "../../hooks/useTask";
 import { type } from "../../theme";
-import { LinesInUse } from "./LinesInUse";
+import { LinesInUse } from "../common/LinesInUse";
 
 export function PitchingTab({ recipe }) {
   const units = useUnits();
@@ -19,6 +19,9 @@ export function PitchingTab({ recipe }) {
   const { fermentationType, cells, grams, supplied } = pitchFigures(recipe);
   const { litres, og } = batchFigures(recipe);
   const isEnough = supplied >= cells;
+  const pitchingTemperature = recipe.guide
+    ? quantityText(recipe.guide.fermentTempC, "temperature", units)
+    : "the temperature on the packet";
   return (
     <>
       <Choice
@@ -36,16 +39,14 @@ export function PitchingTab({ recipe }) {
       />
       <Text style={type.hint}>
         {`For ${quantityText(litres, "volume", units)} at ${statText("og", og)}.`}
-        {recipe.guide
-          ? ` Ferment at ${quantityText(recipe.guide.fermentTempC, "temperature", units)}.`
-          : ""}
+        {` Cool the wort to ${pitchingTemperature} before adding the yeast.`}
       </Text>
       <LinesInUse recipe={recipe} title="Yeast" isShown={(row) => row.type === "yeast"} />
       <Notice
         tone={isEnough ? "good" : "warning"}
         text={
           supplied > 0 &&
-          `When fresh, that is about ${cellsText(supplied)} cells, which is ${isEnough ? "enough" : "too few"}.`
+          `When fresh, that is about ${cellsText(supplied)} cells, which is ${isEnough ? "enough" : "too few: add another pack"}.`
         }
       />
     </>

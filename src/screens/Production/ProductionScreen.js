@@ -12,13 +12,14 @@ import { useOpenPhase } from "../../hooks/useOpenPhase";
 import { useRecipe } from "../../hooks/useRecipes";
 import { KitHelp } from "../common/KitHelp";
 import { PhaseNotes } from "../common/PhaseNotes";
+import { RecipeProcess } from "../common/RecipeProcess";
 import { withRecipe } from "../common/withRecipe";
+import { BoilTab } from "./BoilTab";
 import { FermenterTab } from "./FermenterTab";
 import { FilterTab } from "./FilterTab";
 import { MashTab } from "./MashTab";
 import { PitchingTab } from "./PitchingTab";
 import { PreBoilTab } from "./PreBoilTab";
-import { RecipeTimer } from "./RecipeTimer";
 
 const Tabs = createBottomTabNavigator();
 
@@ -26,7 +27,7 @@ const CONTENTS = {
   mash: MashTab,
   filter: FilterTab,
   preBoil: PreBoilTab,
-  boil: ({ recipe }) => <RecipeTimer recipe={recipe} kind="boil" />,
+  boil: BoilTab,
   fermenter: FermenterTab,
   pitching: PitchingTab,
 };
@@ -51,6 +52,7 @@ function PhaseTab({ recipeId, phase, navigation }) {
   return (
     <Body>
       <KitHelp recipe={recipe} phase={phase} />
+      <RecipeProcess recipe={recipe} />
       <Content recipe={recipe} onEdit={edit} />
       <ActionButton
         mode="outlined"

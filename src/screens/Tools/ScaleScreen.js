@@ -1,9 +1,10 @@
+import { useMemo, useState } from "react";
 import { ask } from "../../context/messages";
 import { addRecipe, saveScaled } from "../../context/recipes";
 import { FIELDS } from "../../domain/fields";
 import { readerOf } from "../../domain/readField";
 import { hasMeasurements, nameWithSuffix } from "../../domain/recipe";
-import { scaleRecipe } from "../../domain/scaling";
+import { newVolumeField, scaleRecipe } from "../../domain/scaling";
 import { quantityText } from "../../domain/units";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
@@ -12,9 +13,6 @@ import { FormEntries } from "../common/FormFields";
 import { PreviewPage } from "../common/PreviewPage";
 import { SaveFooter } from "../common/SaveFooter";
 import { withRecipe } from "../common/withRecipe";
-
-const SCALE_FIELDS = { batchL: FIELDS.newBatchL };
-const read = readerOf(SCALE_FIELDS);
 
 const OVERWRITE_QUESTION = {
   title: "This batch has measurements",
@@ -25,6 +23,8 @@ const OVERWRITE_QUESTION = {
 
 export const ScaleScreen = withRecipe(function Scale({ recipe, navigation }) {
   const { readings } = useJournal(recipe.id);
+  const [fields] = useState({ batchL: newVolumeField(FIELDS.newBatchL, recipe) });
+  const read = useMemo(() => readerOf(fields), [fields]);
   const form = useEntryForm({ initial: { batchL: recipe.batchL }, read });
   const scale = ({ batchL }) => scaleRecipe(recipe, batchL);
 
@@ -59,7 +59,7 @@ export const ScaleScreen = withRecipe(function Scale({ recipe, navigation }) {
     >
       <FormEntries
         form={form}
-        fields={SCALE_FIELDS}
+        fields={fields}
         hints={{ batchL: `Now ${quantityText(recipe.batchL, "volume", form.units)}.` }}
       />
     </PreviewPage>

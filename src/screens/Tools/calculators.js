@@ -13,7 +13,7 @@ import { quantityText } from "../../domain/units";
 import { useEntryForm, useFormResult } from "../../hooks/useEntryForm";
 import { roundTo } from "../../utils/numbers";
 import { FormEntries } from "../common/FormFields";
-import { PrimingResult } from "../common/PrimingResult";
+import { PrimingResult, SugarChoice } from "../common/Priming";
 
 /** A screen of fields under `results`, which maps labels to `(value, units) => text`. */
 function calculator({ title, fields, initial = {}, read = readerOf(fields), results }) {
@@ -79,8 +79,9 @@ export function CarbonationTool() {
   });
   return (
     <Page title="Carbonation">
-      <FormEntries stacked form={form} fields={PRIMING_FIELDS} />
       <PrimingResult form={form} />
+      <FormEntries stacked form={form} fields={PRIMING_FIELDS} />
+      <SugarChoice form={form} />
     </Page>
   );
 }

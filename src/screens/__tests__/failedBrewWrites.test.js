@@ -62,7 +62,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
     ["Pre-boil", "Sample temperature (°C)", "40", { preBoilTempC: 40 }, "draft"],
     ["Fermenter", "Wort before water (L)", "18", { wortL: 18 }, "draft"],
     ["Fermenter", "Water added (L)", "2", { waterAddedL: 2 }, "draft"],
-    ["Fermenter", "Measured OG", "1.051", { measuredOG: 1.051 }, "draft"],
+    ["Fermenter", "Measured OG", "1.051", { measuredOG: 1.051 }, "brewing"],
   ])("%s: %s", async (phase, label, text, session, status) => {
     await open(phase);
     await autosaveThroughFailures(label, text);

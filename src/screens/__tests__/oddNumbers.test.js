@@ -8,6 +8,7 @@ const NOT_NUMBERS = ["🍺", `4'5"`, "<b>1</b>"];
 const NONSENSE = /NaN|Infinity|undefined|\de[+-]\d/;
 
 const VOLUME = "Enter more than 0, up to 10000 L.";
+const NEW_VOLUME = "Enter more than 0, up to 8000 L.";
 const WATER = "Enter 0 to 10000 L.";
 const WEIGHT = "Enter 0 to 10000 kg.";
 const GRAVITY = "Enter 0.990 to 1.200.";
@@ -109,7 +110,7 @@ describe("each field refuses bad input beside itself, and reads a comma, in", ()
 
   test("the Scale tool", async () => {
     await openFromTab("Tools", "Scale recipe", "Base");
-    await tryFields(["New batch volume (L)", VOLUME, "10,5"]);
+    await tryFields(["New batch volume (L)", NEW_VOLUME, "10,5"]);
     await tap("Overwrite");
     expect(sqlite.dump().recipes).toMatchObject([{ batchL: 10.5 }]);
   });
@@ -118,7 +119,7 @@ describe("each field refuses bad input beside itself, and reads a comma, in", ()
     await tap("Browse built-in recipes");
     await type("Style, name or ingredient", "pacific glare");
     await tapThrough("Pacific Glare", "Fit to my batch");
-    await tryFields(["Batch volume (L)", VOLUME, "10,5"], ["Efficiency (%)", PERCENT, "62,5"]);
+    await tryFields(["Batch volume (L)", NEW_VOLUME, "10,5"], ["Efficiency (%)", PERCENT, "62,5"]);
     await tap("Add to my recipes");
     expect(sqlite.dump().recipes[1]).toMatchObject({ batchL: 10.5, efficiencyPct: 62.5 });
   });

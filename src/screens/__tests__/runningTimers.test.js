@@ -1,7 +1,17 @@
 import { act, screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
-import { control, openTab, passTime, relaunch, tap } from "../../../test/app";
+import {
+  control,
+  field,
+  fillIn,
+  openTab,
+  passTime,
+  relaunch,
+  tap,
+  tapThrough,
+  type,
+} from "../../../test/app";
 import { digits, goHome, minutesAway, openPhase, tapAndConfirm } from "../../../test/brewDay";
 import { scheduler } from "../../../test/standIns/notifications";
 
@@ -81,6 +91,25 @@ test("tapping another recipe's alert shows that recipe's timer, not the open one
   await passTime(120);
   await act(async () => scheduler.tap(scheduler.delivered[0]));
   expect(digits()).toEqual(["1:00"]);
+});
+
+test("a recipe opened by an alert does not take over another's unsaved edit", async () => {
+  await tap("Start mash");
+  await goHome();
+  await tap("New recipe");
+  await type("Name", "Unsaved");
+  await passTime(120);
+  await act(async () => scheduler.tap(scheduler.delivered[0]));
+  await openTab("Pitching");
+  await tapThrough("Next: Fermentation", "Next: Bottling");
+  await fillIn({
+    "Final gravity": "1.012",
+    "Highest temperature since fermentation ended (°C)": "20",
+  });
+  await tapThrough("Save", "Edit recipe");
+  expect(field("Name")).toHaveDisplayValue("Base");
+  await tapThrough("Back", "Back", "Back", "Back");
+  expect(field("Name")).toHaveDisplayValue("Unsaved");
 });
 
 test("the screen stays awake only while a timer runs", async () => {

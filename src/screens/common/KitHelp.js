@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Collapsible } from "../../components/Collapsible";
 import { Bullets } from "../../components/Facts";
@@ -37,7 +36,7 @@ function StepIndicator({ phase, onSelect }) {
       </View>
       <Text style={[type.hint, type.centred]}>
         {current < 0
-          ? "Not needed for most kits"
+          ? "Only for kits that call for it"
           : `Step ${current + 1} of ${STEPS.length}: ${KIT_STEPS[phase]}`}
       </Text>
     </View>
@@ -46,13 +45,12 @@ function StepIndicator({ phase, onSelect }) {
 
 /** The step indicator and the guide that a kit recipe has on every screen. */
 export function KitHelp({ recipe, phase, onSelect }) {
-  const [isOpen, setOpen] = useState(true);
   const openPhase = useOpenPhase(recipe.id);
   if (recipe.method !== "kit") return null;
   return (
     <>
       <StepIndicator phase={phase} onSelect={onSelect ?? openPhase} />
-      <Collapsible title="Guide" isOpen={isOpen} onToggle={() => setOpen(!isOpen)}>
+      <Collapsible title="Guide" startsOpen>
         <Bullets texts={KIT_GUIDE[phase]} />
       </Collapsible>
     </>

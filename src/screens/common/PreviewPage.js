@@ -1,10 +1,8 @@
-import { FactList } from "../../components/Facts";
 import { Notice } from "../../components/Notices";
-import { Page, Section } from "../../components/Page";
-import { lineTables } from "../../components/RecipeSheet";
+import { Page } from "../../components/Page";
+import { lineTables, WaterSection } from "../../components/RecipeSheet";
 import { StatStrip } from "../../components/Stats";
 import { styleOf } from "../../context/catalogue";
-import { waterFacts } from "../../domain/facts";
 import { hasErrors } from "../../domain/readField";
 import { recipeStats } from "../../domain/recipeStats";
 import { cansOf, partCans } from "../../domain/scaling";
@@ -28,9 +26,7 @@ export function PreviewPage({ form, resize, children, ...page }) {
         <>
           <Notice tone="warning" text={partCans(resized).map(partCanText).join("\n")} />
           {lineTables(resized, form.units)}
-          <Section title="Water and boil">
-            <FactList facts={waterFacts(resized, form.units)} />
-          </Section>
+          <WaterSection recipe={resized} units={form.units} />
         </>
       ) : null}
     </Page>

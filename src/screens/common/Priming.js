@@ -7,21 +7,26 @@ import { gramsText } from "../../domain/units";
 import { useFormResult } from "../../hooks/useEntryForm";
 import { FormControl } from "./FormFields";
 
-/** The choice of sugar and how much of it, for a form with the bottling fields. */
+/** How much sugar, after any other `facts`, for a form with the bottling fields. */
 export function PrimingResult({ form, facts = [] }) {
   const { value } = useFormResult(form);
   const isComplete = ![value.bottlingL, value.bottlingTempC, value.co2Vol].includes(null);
   const sugar = isComplete && gramsText(bottlingSugarGrams(value), form.units);
+  return <Results facts={[...facts, ["Priming sugar", sugar]]} />;
+}
+
+/** What follows the target CO₂: a warning if it is high, and the choice of sugar. */
+export function SugarChoice({ form }) {
+  const isUnsafe = useFormResult(form, ({ value }) => value.co2Vol > SAFE_CO2_VOL);
   return (
     <>
-      <FormControl form={form} name="sugarType" as={Choice} label="Sugar" options={SUGAR_TYPES} />
-      <Results facts={[...facts, ["Priming sugar", sugar]]} />
-      {value.co2Vol > SAFE_CO2_VOL && (
+      {isUnsafe && (
         <Notice
           tone="warning"
           text={`Ordinary bottles can burst above ${SAFE_CO2_VOL} volumes. Use heavy ones, or a keg.`}
         />
       )}
+      <FormControl form={form} name="sugarType" as={Choice} label="Sugar" options={SUGAR_TYPES} />
     </>
   );
 }

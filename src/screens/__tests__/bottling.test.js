@@ -1,0 +1,65 @@
+import { screen } from "@testing-library/react-native";
+import { figure, fillIn, launchWith, tap, tapThrough, type } from "../../../test/app";
+import { baseRecipe, malt } from "../../../test/recipes";
+import { sqlite } from "../../../test/standIns/sqlite";
+
+const WARMEST = "Highest temperature since fermentation ended (°C)";
+
+const status = () => sqlite.dump().recipes[0].status;
+
+async function open(phase, changes) {
+  await launchWith(baseRecipe(changes));
+  await tapThrough("Base", `Open ${phase}`);
+}
+
+test("a gravity more than 3 points above the target of 1.013 warns of bursting bottles", async () => {
+  await open("Bottling");
+  await type("Final gravity", "1.016");
+  expect(screen.queryByText(/bottles may burst/)).toBeNull();
+  await type("Final gravity", "1.017");
+  expect(screen.getByText(/^Its target is 1.013.*bottles may burst/)).toBeOnTheScreen();
+});
+
+test("more than 3 volumes warns, and still gives the sugar", async () => {
+  await open("Bottling");
+  await fillIn({ [WARMEST]: "20", "Target CO₂ (vol)": "3" });
+  expect(screen.queryByText(/^Ordinary bottles/)).toBeNull();
+  await type("Target CO₂ (vol)", "3.1");
+  expect(screen.getByText(/^Ordinary bottles can burst/)).toBeOnTheScreen();
+  expect(figure(/^Priming sugar/)).toBe("Priming sugar: 179 g");
+});
+
+test("a final gravity above the original cannot be saved", async () => {
+  await open("Bottling");
+  await fillIn({ "Final gravity": "1.053", [WARMEST]: "20" });
+  await tap("Save");
+  expect(screen.getByText("This cannot be above the original gravity, 1.052.")).toBeOnTheScreen();
+  expect(status()).toBe("draft");
+});
+
+test("a tasting needs all five criteria", async () => {
+  await open("Tasting");
+  await tap("Aroma, 4 stars", "radio");
+  await tap("Save");
+  expect(screen.getAllByText("Choose 1 to 5 stars.")).toHaveLength(4);
+  expect(status()).toBe("draft");
+});
+
+test("a kit's next step asks about an unsaved bottling, and says what saving does", async () => {
+  await open("Bottling", { method: "kit" });
+  await fillIn({ "Final gravity": "1.012", [WARMEST]: "20" });
+  await tap("Step 6, Tasting");
+  expect(screen.getByText(/Saving marks the beer as bottled\.$/)).toBeOnTheScreen();
+  await tap("Save");
+  expect(status()).toBe("bottled");
+  expect(screen.getByText("Step 6 of 6: Tasting")).toBeOnTheScreen();
+});
+
+test("without yeast there is no target, and no reading reaches it", async () => {
+  await open("Fermentation", { lines: [malt()] });
+  await tap("Add reading");
+  await fillIn({ Gravity: "1.000", "Temperature (°C)": "19" });
+  await tap("Save");
+  expect(screen.getByText("Add a yeast to the recipe to get a target FG.")).toBeOnTheScreen();
+  expect(screen.queryByText("Target FG reached")).toBeNull();
+});

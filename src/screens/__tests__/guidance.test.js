@@ -1,0 +1,141 @@
+// Following the screens must get every ingredient into the beer, and never lead back or too far.
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  control,
+  fillIn,
+  launch,
+  launchWith,
+  openFromTab,
+  passTime,
+  setAppState,
+  tap,
+  tapThrough,
+  type,
+} from "../../../test/app";
+import { goHome, openPhase } from "../../../test/brewDay";
+import { baseRecipe, hop, malt, yeast } from "../../../test/recipes";
+import { scheduler } from "../../../test/standIns/notifications";
+import { sqlite } from "../../../test/standIns/sqlite";
+
+const nextStep = () => control(/^Next: /);
+
+async function leaveFor(hours) {
+  jest.setSystemTime(Date.now() + hours * 3_600_000);
+  await setAppState("active");
+}
+
+async function openBuiltIn(name) {
+  await launch();
+  await tap("Browse built-in recipes");
+  await type("Style, name or ingredient", name);
+  await tap(name);
+}
+
+async function addReading(sg) {
+  await tapThrough("Open Fermentation", "Add reading");
+  await fillIn({ Gravity: sg, "Temperature (°C)": "19" });
+  await tap("Save");
+}
+
+test("a kit's hop tea is on the Fermenter tab, and its measured OG starts the brew", async () => {
+  await openBuiltIn("Tin Can Tropics");
+  await tapThrough("Add to my recipes", "Open my copy", "Open Fermenter");
+  expect(screen.getByText("Into the hot mix")).toBeOnTheScreen();
+  expect(screen.getByText(/^Whirlpool \d+ min at about 80 °C/)).toBeOnTheScreen();
+  await type("Measured OG", "1.062");
+  expect(sqlite.dump().recipes).toMatchObject([
+    { status: "brewing", brewedAt: "2025-03-01T10:00:00.000Z" },
+  ]);
+});
+
+test("a recipe's own process is at hand on brew day and while it ferments", async () => {
+  await openBuiltIn("Floripa Guava Tide");
+  await tapThrough("Add to my recipes", "Open my copy");
+  const [firstStep] = JSON.parse(sqlite.dump().recipes[0].guide).process;
+  for (const phase of ["Mash", "Fermentation"]) {
+    await tapThrough(`Open ${phase}`, /^This recipe's process/);
+    expect(screen.getByText(firstStep)).toBeOnTheScreen();
+    await tap("Back");
+  }
+});
+
+test("flame-out says once how hot the hop stand should be", async () => {
+  const stand = (name) => hop({ name, use: "whirlpool", timeMin: 20 });
+  await openPhase("Boil", { lines: [stand("Citra"), stand("Mosaic")] });
+  await tap("Start boil");
+  expect(scheduler.pending.at(-1).title).toBe(
+    "Now: flame out; at about 80 °C, whirlpool 30 g Citra for 20 min; whirlpool 30 g Mosaic for 20 min",
+  );
+});
+
+test("the target's banner holds the brewer back for the dry hops, which are listed", async () => {
+  const dryHop = hop({ use: "dryHop", timeMin: 3 * 1440, startDay: 9 });
+  await launchWith(baseRecipe({ lines: [malt(), yeast(), dryHop] }));
+  await tap("Base");
+  await addReading("1.013");
+  expect(screen.getByText(/Finish the dry hops too\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Dry hop 3 days from day 9/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["at the target and steady", "1.013", "1.013", 48, "Bottling"],
+  ["just above the target and steady", "1.016", "1.016", 72, "Bottling"],
+  ["at the target but falling", "1.014", "1.012", 48, "Fermentation"],
+  ["the same for only a day", "1.013", "1.013", 24, "Fermentation"],
+  ["stuck", "1.030", "1.030", 72, "Fermentation"],
+])("beer that is %s (%s, then %s after %i h) leads to %s", async (_, first, last, hours, phase) => {
+  await launchWith(baseRecipe());
+  await tap("Base");
+  await addReading(first);
+  await tap("Back");
+  await leaveFor(hours);
+  await addReading(last);
+  await tap("Back");
+  expect(nextStep()).toHaveTextContent(`Next: ${phase}`);
+});
+
+test("the Overview leads to a running timer, and on from a finished one", async () => {
+  await openPhase("Boil");
+  await tapThrough("Start boil", "Back");
+  expect(nextStep()).toHaveTextContent("Next: Boil");
+  await leaveFor(1);
+  expect(nextStep()).toHaveTextContent("Next: Fermenter");
+});
+
+test("a timer that finished yesterday neither alerts nor stays above the home tabs", async () => {
+  scheduler.grantsWhenAsked = false;
+  await openPhase("Mash");
+  await tap("Start mash");
+  await goHome();
+  await leaveFor(24);
+  await passTime(1);
+  expect(screen.queryByText(/Mash · Base|mash ends/)).toBeNull();
+});
+
+test("Fit says what the recipe was written for", async () => {
+  await openBuiltIn("Pulp Tide");
+  await tap("Fit to my batch");
+  expect(screen.getByText("Written for 66%.")).toBeOnTheScreen();
+});
+
+test("scaling refuses a batch whose boil would pass the limit", async () => {
+  await launchWith(baseRecipe());
+  await openFromTab("Tools", "Scale recipe", "Base");
+  await type("New batch volume (L)", "8001");
+  expect(screen.getByText("Enter more than 0, up to 8000 L.")).toBeOnTheScreen();
+});
+
+test("an addition longer than the boil says so in the recipe and in the editor", async () => {
+  await launchWith(baseRecipe({ lines: [hop({ timeMin: 90 })] }));
+  await tap("Base");
+  expect(screen.getByText(/^Boil 60 min \(the whole boil\)/)).toBeOnTheScreen();
+  await tap("Edit recipe");
+  expect(screen.getByText(/^Longer than the boil/)).toBeOnTheScreen();
+});
+
+test("a recipe takes no more than 200 ingredients", async () => {
+  await launchWith(baseRecipe({ lines: Array.from({ length: 200 }, () => yeast()) }));
+  await tapThrough("Actions for Base", "Edit");
+  fireEvent.press(screen.getByText("Add hop"));
+  expect(screen.getByText("A recipe can have up to 200 ingredients.")).toBeOnTheScreen();
+});
