@@ -22,7 +22,7 @@ export function Results({ facts }) {
           accessible
           role="group"
           aria-label={`${label}: ${text || BLANK}`}
-          style={layout.column}
+          style={[layout.column, styles.result]}
         >
           <Text style={type.body}>{label}</Text>
           <Text style={[type.title, type.figures]}>{text || BLANK}</Text>
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   fact: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12 },
   value: { flexShrink: 1 },
   results: { padding: gutter.row, borderRadius: radius.card, backgroundColor: colors.paleBlue },
+  result: { justifyContent: "space-between" },
   bullet: { flexDirection: "row", alignItems: "baseline", gap: 8 },
 });

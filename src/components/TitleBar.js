@@ -63,5 +63,12 @@ export function SearchBar({ label, query, onChangeQuery, ...bar }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: 56, paddingHorizontal: 6 },
   home: { paddingLeft: gutter.header },
-  search: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, paddingHorizontal: 4, outlineWidth: 0 },
+  search: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 4,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

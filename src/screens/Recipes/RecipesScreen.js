@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { ScrollView } from "react-native";
 import { BeerGlass } from "../../components/BeerGlass";
 import { ActionButton, AddButton } from "../../components/Buttons";
 import { MenuRow } from "../../components/ListRow";
@@ -54,14 +55,16 @@ export function RecipesScreen({ navigation, route }) {
       {recipes.length === 0 ? (
         <>
           <TitleBar isHome title={route.name} />
-          <EmptyState
-            picture={<BeerGlass srm={6} size={110} />}
-            title={words.emptyTitle}
-            text={words.emptyText}
-          >
-            <ActionButton label={words.browse} onPress={browse} />
-            <ActionButton mode="outlined" label={words.create} onPress={create} />
-          </EmptyState>
+          <ScrollView contentContainerStyle={layout.aboveAddButton}>
+            <EmptyState
+              picture={<BeerGlass srm={6} size={110} />}
+              title={words.emptyTitle}
+              text={words.emptyText}
+            >
+              <ActionButton label={words.browse} onPress={browse} />
+              <ActionButton mode="outlined" label={words.create} onPress={create} />
+            </EmptyState>
+          </ScrollView>
         </>
       ) : (
         <>

@@ -5,7 +5,7 @@ import { Bullets } from "../../components/Facts";
 export function RecipeProcess({ recipe: { guide } }) {
   if (!guide?.process.length) return null;
   return (
-    <Collapsible title="This recipe's process: read it first">
+    <Collapsible title="This recipe's process">
       <Bullets texts={guide.process} numbered />
     </Collapsible>
   );
