@@ -11,7 +11,6 @@ export const colors = {
   primary: "#086AB9",
   paleBlue: "#D0EBFF",
   skyBlue: "#A5D8FF",
-  brightBlue: "#74C0FC",
   foam: "#FFF8E7",
   amber: "#F59F00",
   green: "#40C057",

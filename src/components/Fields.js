@@ -4,7 +4,7 @@ import { colors, layout, tones, type } from "../theme";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-export function FieldError({ error }) {
+function FieldError({ error }) {
   return error ? (
     <Text role="alert" style={type.error}>
       {error}

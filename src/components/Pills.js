@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { colors, gutter, radius, type } from "../theme";
 import { Touchable } from "./Touchable";
 
-export function Pill({ label, isOn = true }) {
+function Pill({ label, isOn = true }) {
   return <Text style={[type.label, styles.pill, isOn && styles.on]}>{label}</Text>;
 }
 

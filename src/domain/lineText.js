@@ -11,7 +11,7 @@ export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
 const percentText = (value) => quantityText(value, "percent", "metric");
 
-export const amountText = (line, units) =>
+const amountText = (line, units) =>
   line.yeastKind === "liquid"
     ? quantityText(line.amount, "packs", units)
     : weightText(line.amount, units);

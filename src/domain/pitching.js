@@ -5,7 +5,7 @@ import { toPlato } from "./gravity.js";
 const PITCH_RATES = { ale: 0.75, lager: 1.5 };
 
 /** Cell counts are in billions throughout. */
-export const DEFAULT_CELLS_PER_GRAM = 20;
+const DEFAULT_CELLS_PER_GRAM = 20;
 const DEFAULT_CELLS_PER_PACK = 100;
 
 export const cellsNeeded = ({ litres, og, fermentationType }) =>

@@ -11,7 +11,7 @@ const WARMEST_FITTED_C = 35;
 const GRAMS_PER_LITRE_PER_VOL = { dextrose: 4.0, sucrose: 3.8 };
 
 /** Volumes of CO₂ still dissolved in beer that has been as warm as `tempC`. */
-export function residualCo2(tempC) {
+function residualCo2(tempC) {
   const t = toFahrenheit(Math.min(tempC, WARMEST_FITTED_C));
   return 3.0378 - 0.050062 * t + 0.00026555 * t ** 2;
 }

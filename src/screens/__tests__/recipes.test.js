@@ -1,9 +1,20 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { control, launch, launchWith, passTime, settle, tap, type } from "../../../test/app";
+import {
+  control,
+  launch,
+  launchWith,
+  openTab,
+  passTime,
+  relaunch,
+  settle,
+  tap,
+  type,
+} from "../../../test/app";
 import { baseRecipe } from "../../../test/recipes";
 import { sqlite } from "../../../test/standIns/sqlite";
+import { addRecipe } from "../../context/recipes";
 
 const storedNames = () => sqlite.dump().recipes.map(({ name }) => name);
 
@@ -51,4 +62,18 @@ test("a duplicate is listed, and search finds it", async () => {
   await type("Search my recipes", "COPY");
   expect(screen.getByText("Base (copy)")).toBeOnTheScreen();
   expect(screen.queryByText("Base")).toBeNull();
+});
+
+test("starting and opening the Archive take as many queries for 30 recipes as for one", async () => {
+  async function queriesToStart() {
+    const before = sqlite.statements.length;
+    await relaunch();
+    await openTab("Archive");
+    return sqlite.statements.length - before;
+  }
+  await launchWith(baseRecipe());
+  const forOne = await queriesToStart();
+  for (let more = 0; more < 29; more++) await act(() => addRecipe(baseRecipe()));
+  expect(storedNames()).toHaveLength(30);
+  expect(await queriesToStart()).toBe(forOne);
 });
