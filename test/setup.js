@@ -13,6 +13,7 @@ jest.mock("expo-audio", () => {
   const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
   return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };
 });
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("@expo/vector-icons/MaterialIcons", () => "Icon");
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,

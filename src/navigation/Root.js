@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useState } from "react";
+import { useIconFont } from "../components/Icon";
 import { STACK_PROPS } from "../components/navigatorProps";
 import { Recovery } from "../components/Recovery";
 import { STACK_ID, timerRoute } from "../constants/routes";
@@ -55,6 +56,7 @@ function Navigation() {
 
 export function Root() {
   const { isReady, failure, retry } = useStartup();
+  useIconFont();
   if (failure)
     return <Recovery title="Your recipes could not be opened" text={failure} onRetry={retry} />;
   return isReady ? <Navigation /> : null;
