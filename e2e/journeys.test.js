@@ -56,7 +56,9 @@ async function taste({ tap, see }, stars) {
 async function archivedRow({ page, tab, control }) {
   await page.reload();
   await tab("Archive");
-  return control(/^Name .*, Style /).getAttribute("aria-label");
+  return control(/^Name .* Style /).evaluate((row) =>
+    [...row.querySelectorAll("[aria-label]")].map((cell) => cell.ariaLabel).join(", "),
+  );
 }
 
 describe("journeys", { concurrency: 3 }, () => {

@@ -10,8 +10,11 @@ import { Icon } from "./Icon";
 const REACH = 88;
 const SLOP = 12;
 
-/** Calls `onStart` when a drag to the left begins, and `onSwipe` if it is let go past half way. */
-export function SwipeToDelete({ onStart, onSwipe, children }) {
+/**
+ * Calls `onSwipe` when a drag to the left is let go past half way. `children(isMoved)` should ignore
+ * presses while moved, since a drag with a mouse ends in one.
+ */
+export function SwipeToDelete({ onSwipe, children }) {
   const [offset] = useState(() => new Animated.Value(0));
   const [isMoved, setMoved] = useState(false);
 
@@ -20,10 +23,7 @@ export function SwipeToDelete({ onStart, onSwipe, children }) {
     .runOnJS(true)
     .activeOffsetX(-SLOP)
     .failOffsetY([-SLOP, SLOP])
-    .onStart(() => {
-      setMoved(true);
-      onStart();
-    })
+    .onStart(() => setMoved(true))
     .onUpdate(({ translationX }) => offset.setValue(clamp(translationX, -REACH, 0)))
     .onEnd(({ translationX }, isLetGo) => {
       const springBack = { toValue: 0, overshootClamping: true, useNativeDriver: false };
@@ -34,7 +34,7 @@ export function SwipeToDelete({ onStart, onSwipe, children }) {
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
       <Animated.View style={{ transform: [{ translateX: offset }] }}>
-        {children}
+        {children(isMoved)}
         {isMoved ? (
           <View style={styles.bin}>
             <Icon name="delete" color={tones.error.text} />

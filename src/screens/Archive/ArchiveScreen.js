@@ -10,7 +10,6 @@ import { statText } from "../../domain/styleFit";
 import { useRecipes } from "../../hooks/useRecipes";
 import { colors, gutter, layout, type } from "../../theme";
 import { dateText } from "../../utils/dates";
-import { mapValues } from "../../utils/objects";
 import { orderedBy } from "../../utils/ordering";
 import { COLUMNS, FIGURE_COLUMNS, TEXT_COLUMNS } from "./columns";
 
@@ -21,35 +20,37 @@ function cellText(value, column) {
   return column === "date" ? dateText(value) : value;
 }
 
+/** A row is read out as its cells, so each names its column. */
+function Cell({ recipe, column, ...props }) {
+  const { label, by } = COLUMNS[column];
+  const text = cellText(by(recipe), column);
+  return (
+    <Text aria-label={`${label} ${text}`} numberOfLines={1} {...props}>
+      {text}
+    </Text>
+  );
+}
+
 const ArchiveRow = memo(function ArchiveRow({ recipe, navigation }) {
-  const cells = mapValues(COLUMNS, ({ by }, column) => cellText(by(recipe), column));
   return (
     <Touchable
-      aria-label={Object.entries(cells)
-        .map(([column, text]) => `${COLUMNS[column].label} ${text}`)
-        .join(", ")}
       onPress={() => navigation.navigate("Overview", { recipeId: recipe.id })}
       style={[layout.ruled, styles.row]}
     >
-      <Text numberOfLines={1} style={type.row}>
-        {cells.name}
-      </Text>
+      <Cell recipe={recipe} column="name" style={type.row} />
       <View style={layout.row}>
-        <Text numberOfLines={1} style={[type.small, layout.fill]}>
-          {cells.style}
-        </Text>
-        <Text style={type.small}>{cells.date}</Text>
+        <Cell recipe={recipe} column="style" style={[type.small, layout.fill]} />
+        <Cell recipe={recipe} column="date" style={type.small} />
       </View>
       <View style={styles.cells}>
         {Object.keys(FIGURE_COLUMNS).map((column) => (
-          <Text
+          <Cell
             key={column}
-            numberOfLines={1}
+            recipe={recipe}
+            column={column}
             adjustsFontSizeToFit
             style={[type.body, type.figures, layout.fill]}
-          >
-            {cells[column]}
-          </Text>
+          />
         ))}
       </View>
     </Touchable>

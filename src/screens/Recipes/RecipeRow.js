@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useRef } from "react";
+import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { BeerGlass } from "../../components/BeerGlass";
 import { IconAction } from "../../components/Buttons";
@@ -26,37 +26,32 @@ async function offerActions(recipe, navigation) {
 
 export const RecipeRow = memo(function RecipeRow({ recipe }) {
   const navigation = useNavigation();
-  // A swipe made with a mouse also ends in a press.
-  const isSwiping = useRef(false);
 
   return (
-    <SwipeToDelete
-      onStart={() => (isSwiping.current = true)}
-      onSwipe={() => confirmAndDelete(recipe)}
-    >
-      <ListRow
-        thumbnail={<BeerGlass srm={batchFigures(recipe).srm} />}
-        title={recipe.name}
-        subtitle={dotted(METHODS[recipe.method], styleOf(recipe.styleId)?.name)}
-        aside={
-          <View style={styles.aside}>
-            <Text style={type.small}>{STATUSES[recipe.status]}</Text>
-            {recipe.tasting ? <SmallStars count={recipe.tasting.overall} /> : null}
-          </View>
-        }
-        action={
-          <IconAction
-            icon="more-vert"
-            color={colors.muted}
-            label={`Actions for ${recipe.name}`}
-            onPress={() => offerActions(recipe, navigation)}
-          />
-        }
-        onPressIn={() => (isSwiping.current = false)}
-        onPress={() =>
-          isSwiping.current || navigation.navigate("Overview", { recipeId: recipe.id })
-        }
-      />
+    <SwipeToDelete onSwipe={() => confirmAndDelete(recipe)}>
+      {(isMoved) => (
+        <ListRow
+          thumbnail={<BeerGlass srm={batchFigures(recipe).srm} />}
+          title={recipe.name}
+          subtitle={dotted(METHODS[recipe.method], styleOf(recipe.styleId)?.name)}
+          aside={
+            <View style={styles.aside}>
+              <Text style={type.small}>{STATUSES[recipe.status]}</Text>
+              {recipe.tasting ? <SmallStars count={recipe.tasting.overall} /> : null}
+            </View>
+          }
+          action={
+            <IconAction
+              icon="more-vert"
+              color={colors.muted}
+              label={`Actions for ${recipe.name}`}
+              onPress={() => offerActions(recipe, navigation)}
+            />
+          }
+          disabled={isMoved}
+          onPress={() => navigation.navigate("Overview", { recipeId: recipe.id })}
+        />
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { launch, launchWith, openTab, relaunch, tap } from "../../../test/app";
 import { baseRecipe, hop, malt, yeast } from "../../../test/recipes";
@@ -23,9 +23,14 @@ const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.
 
 const rows = () =>
   screen
-    .getAllByLabelText(/^Name /)
+    .getAllByRole("button", { name: /^Name / })
     .sort((a, b) => topOf(a) - topOf(b))
-    .map((row) => row.props.accessibilityLabel);
+    .map((row) =>
+      within(row)
+        .getAllByLabelText(/./)
+        .map(({ props }) => props["aria-label"])
+        .join(", "),
+    );
 
 const names = () => rows().map((row) => row.match(/^Name (.*), Style/)[1]);
 
