@@ -6,6 +6,7 @@ import { confirm } from "../../context/messages";
 import { READING_FIELDS, readReadingEntries } from "../../domain/stageForms";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useFormSave } from "../../hooks/useFormSave";
+import { useOpenPhase } from "../../hooks/useOpenPhase";
 import { useJournal } from "../../hooks/useRecipes";
 import { FormControl, FormEntries } from "../common/FormFields";
 import { KitHelp } from "../common/KitHelp";
@@ -25,6 +26,7 @@ export const ReadingScreen = withRecipe(function Reading({ recipe, navigation, r
     saveReading(recipe.id, reading),
   );
   const leave = () => navigation.goBack();
+  const leaveFor = useOpenPhase(recipe.id, { isLeaving: true });
 
   async function remove() {
     const isSure = await confirm({ title: "Delete this reading?", action: "Delete" });
@@ -47,7 +49,7 @@ export const ReadingScreen = withRecipe(function Reading({ recipe, navigation, r
     >
       <FormEntries form={form} fields={READING_FIELDS} />
       <FormControl form={form} name="takenAt" as={DateTimeField} label="Taken" />
-      <KitHelp recipe={recipe} phase="fermentation" />
+      <KitHelp recipe={recipe} phase="fermentation" onSelect={leaveFor} />
     </Page>
   );
 });

@@ -55,6 +55,15 @@ test("a kit's next step asks about an unsaved bottling, and says what saving doe
   expect(screen.getByText("Step 6 of 6: Tasting")).toBeOnTheScreen();
 });
 
+test("a kit's next step asks about an unsaved reading", async () => {
+  await open("Fermentation", { method: "kit" });
+  await tap("Add reading");
+  await fillIn({ Gravity: "1.012", "Temperature (°C)": "19" });
+  await tapThrough("Step 5, Bottling", "Save");
+  expect(sqlite.dump().readings).toMatchObject([{ sg: 1.012 }]);
+  expect(screen.getByText("Step 5 of 6: Bottling")).toBeOnTheScreen();
+});
+
 test("without yeast there is no target, and no reading reaches it", async () => {
   await open("Fermentation", { lines: [malt()] });
   await tap("Add reading");
