@@ -112,6 +112,20 @@ test("a recipe opened by an alert does not take over another's unsaved edit", as
   expect(field("Name")).toHaveDisplayValue("Unsaved");
 });
 
+test("going back to the brew day of a recipe deleted meanwhile says that it has gone", async () => {
+  await tap("Start mash");
+  await goHome();
+  await tap(/^Mash · Base/);
+  await openTab("Pitching");
+  await tapThrough("Next: Fermentation", "Next: Bottling");
+  await type("Final gravity", "1.012");
+  await type(/^Highest temperature/, "20");
+  await tapThrough("Save", "Delete recipe", "Delete", "Back");
+  expect(screen.getByText("This recipe has been deleted")).toBeOnTheScreen();
+  await tap("Back");
+  expect(screen.getByText("No recipes yet")).toBeOnTheScreen();
+});
+
 test("the screen stays awake only while a timer runs", async () => {
   expect(isAwake).toBe(false);
   await tap("Start mash");
