@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { shadeOf } from "../context/catalogue";
 import { colourName } from "../domain/colour";
 import { colors } from "../theme";
-
-const sheets = new Map();
+import { perValue } from "../utils/objects";
 
 /** The glass takes up a square of `size`, and is drawn in fiftieths of it. */
-function stylesFor(size) {
+const stylesFor = perValue((size) => {
   const unit = size / 50;
   const foot = (radius) => ({ borderBottomLeftRadius: radius, borderBottomRightRadius: radius });
   return StyleSheet.create({
@@ -25,11 +24,11 @@ function stylesFor(size) {
     },
     beer: { flex: 1, ...foot(9 * unit - 1) },
   });
-}
+});
 
 /** The swatch: a glass of beer in the shade for `srm`. */
 export const BeerGlass = memo(function BeerGlass({ srm, size = 50 }) {
-  const styles = sheets.get(size) ?? sheets.set(size, stylesFor(size)).get(size);
+  const styles = stylesFor(size);
   return (
     <View accessible role="img" aria-label={`${colourName(srm)} beer`} style={styles.glass}>
       <View style={[styles.beer, { backgroundColor: shadeOf(srm) }]} />

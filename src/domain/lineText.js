@@ -93,5 +93,7 @@ export function lineRemark({ use, type, timeMin }, boilMin) {
     return `Longer than the boil, so it counts as the whole ${boilMin} min.`;
   }
   const isHopStand = use === "whirlpool" && type === "hop";
-  return isHopStand ? "A stand at about 80 °C (176 °F): a quarter of a boil's bitterness." : "";
+  if (!isHopStand) return "";
+  const inFahrenheit = quantityText(WHIRLPOOL_TEMP_C, "temperature", "us");
+  return `A stand ${hopStandText("metric")} (${inFahrenheit}): a quarter of a boil's bitterness.`;
 }

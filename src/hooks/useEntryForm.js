@@ -1,18 +1,24 @@
 import { makePathArray, useForm, useSelector } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
-import { hasErrors } from "../domain/readField";
+import { hasErrors, readerOf } from "../domain/readField";
 import { perObject } from "../utils/objects";
 import { useTyping } from "./useTyping";
 
 /**
  * A form of entries. `read(entries, typing)` gives `{value, errors}`, and serves the inline
- * messages, the live figures and the save alike. Keep `read` stable between renders.
+ * messages, the live figures and the save alike. Keep `read` stable between renders. A form with
+ * no rule beyond its fields' own gives just `fields`, which like `initial` are taken once.
  */
-export function useEntryForm({ initial, read, units }) {
+export function useEntryForm({ initial, fields, read, units }) {
   const typing = useTyping(units);
   const [defaultValues] = useState(initial);
   const [inputs] = useState(() => new Map());
-  const readEntries = useMemo(() => perObject((entries) => read(entries, typing)), [read, typing]);
+  const [readOwnFields] = useState(() => readerOf(fields));
+  const reader = read ?? readOwnFields;
+  const readEntries = useMemo(
+    () => perObject((entries) => reader(entries, typing)),
+    [reader, typing],
+  );
   const api = useForm({
     defaultValues,
     canSubmitWhenInvalid: true,

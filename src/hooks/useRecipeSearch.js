@@ -1,16 +1,13 @@
 import { METHODS, STATUSES } from "../constants/labels";
 import { styleOf } from "../context/catalogue";
 import { styleTerms } from "../domain/librarySearch";
-import { perObject } from "../utils/objects";
+import { perObject, perValue } from "../utils/objects";
 import { searchableText } from "../utils/textSearch";
 import { useSearch } from "./useSearch";
 
 // Styles, methods and ingredients recur across recipes, so each one's text is worked out once.
-const termTexts = new Map();
-const textOf = (terms) =>
-  terms
-    .map((term) => termTexts.get(term) ?? termTexts.set(term, searchableText([term])).get(term))
-    .join("");
+const termText = perValue((term) => searchableText([term]));
+const textOf = (terms) => terms.map(termText).join("");
 
 const tiersOf = perObject(({ name, styleId, method, status, lines }) => [
   searchableText([name]) + textOf(styleTerms(styleOf(styleId))),

@@ -11,14 +11,16 @@ export function once(build) {
   return () => (built ??= build());
 }
 
+const rememberedIn = (results, compute) => (key) => {
+  if (!results.has(key)) results.set(key, compute(key));
+  return results.get(key);
+};
+
 /** Remembers `compute`'s result for as long as its (immutable) argument lives. */
-export function perObject(compute) {
-  const results = new WeakMap();
-  return (object) => {
-    if (!results.has(object)) results.set(object, compute(object));
-    return results.get(object);
-  };
-}
+export const perObject = (compute) => rememberedIn(new WeakMap(), compute);
+
+/** Remembers `compute`'s result for each string or number, for good. */
+export const perValue = (compute) => rememberedIn(new Map(), compute);
 
 export const omit = (object, key) =>
   Object.fromEntries(Object.entries(object).filter(([other]) => other !== key));

@@ -1,10 +1,8 @@
-import { useMemo, useState } from "react";
 import { Text } from "react-native";
 import { builtInRecipeOf } from "../../context/catalogue";
 import { addRecipe } from "../../context/recipes";
 import { useSettings } from "../../context/settings";
 import { FIELDS } from "../../domain/fields";
-import { readerOf } from "../../domain/readField";
 import { fitRecipe, newVolumeField } from "../../domain/scaling";
 import { quantityText } from "../../domain/units";
 import { useEntryForm } from "../../hooks/useEntryForm";
@@ -24,12 +22,11 @@ export function FitScreen({ navigation, route }) {
     batchL: recipe.batchL,
     efficiencyPct: isMashed ? defaultEffPct : recipe.efficiencyPct,
   };
-  const [fields] = useState({
+  const fields = {
     batchL: newVolumeField(FIELDS.batchL, recipe),
     ...(isMashed && { efficiencyPct: FIELDS.efficiencyPct }),
-  });
-  const read = useMemo(() => readerOf(fields), [fields]);
-  const form = useEntryForm({ initial, read, units });
+  };
+  const form = useEntryForm({ initial, fields, units });
   const fit = (batch) => fitRecipe(recipe, batch);
   const { submit, failure } = useFormSave(form, (batch) => addRecipe(fit(batch)), {
     isGuarded: false,

@@ -1,8 +1,6 @@
-import { useMemo, useState } from "react";
 import { ask } from "../../context/messages";
 import { addRecipe, saveScaled } from "../../context/recipes";
 import { FIELDS } from "../../domain/fields";
-import { readerOf } from "../../domain/readField";
 import { hasMeasurements, nameWithSuffix } from "../../domain/recipe";
 import { newVolumeField, scaleRecipe } from "../../domain/scaling";
 import { quantityText } from "../../domain/units";
@@ -23,9 +21,8 @@ const OVERWRITE_QUESTION = {
 
 export const ScaleScreen = withRecipe(function Scale({ recipe, navigation }) {
   const { readings } = useJournal(recipe.id);
-  const [fields] = useState({ batchL: newVolumeField(FIELDS.newBatchL, recipe) });
-  const read = useMemo(() => readerOf(fields), [fields]);
-  const form = useEntryForm({ initial: { batchL: recipe.batchL }, read });
+  const fields = { batchL: newVolumeField(FIELDS.newBatchL, recipe) };
+  const form = useEntryForm({ initial: { batchL: recipe.batchL }, fields });
   const scale = ({ batchL }) => scaleRecipe(recipe, batchL);
 
   function saveCopy(size) {

@@ -3,7 +3,6 @@ import { Notice } from "../../components/Notices";
 import { Page } from "../../components/Page";
 import { startFreeTimer } from "../../context/timers";
 import { FIELDS } from "../../domain/fields";
-import { readerOf } from "../../domain/readField";
 import { useEntryForm } from "../../hooks/useEntryForm";
 import { useRuns } from "../../hooks/useRuns";
 import { useTask } from "../../hooks/useTask";
@@ -12,11 +11,10 @@ import { FormEntries } from "../common/FormFields";
 import { RunPanel } from "../common/RunPanel";
 
 const TIMER_FIELDS = { minutes: FIELDS.timerMinutes, label: FIELDS.name };
-const read = readerOf(TIMER_FIELDS);
 
 export function TimerTool() {
   const runs = useRuns().filter((run) => run.kind === "free");
-  const form = useEntryForm({ initial: { minutes: null, label: "Timer" }, read });
+  const form = useEntryForm({ initial: { minutes: null, label: "Timer" }, fields: TIMER_FIELDS });
   const task = useTask("The timer could not be started.");
   const onValid = (timer) =>
     task.run(async () => {

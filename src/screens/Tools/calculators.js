@@ -6,7 +6,7 @@ import { FIELDS, required } from "../../domain/fields";
 import { apparentAttenuationPct } from "../../domain/gravity";
 import { correctedGravity, DEFAULT_CALIBRATION_C } from "../../domain/hydrometer";
 import { DEFAULT_CO2_VOL } from "../../domain/priming";
-import { hasErrors, readerOf } from "../../domain/readField";
+import { hasErrors } from "../../domain/readField";
 import { GRAVITY_FIELDS, PRIMING_FIELDS, readGravityDrop } from "../../domain/stageForms";
 import { statText } from "../../domain/styleFit";
 import { quantityText } from "../../domain/units";
@@ -16,9 +16,9 @@ import { FormEntries } from "../common/FormFields";
 import { PrimingResult, SugarChoice } from "../common/Priming";
 
 /** A screen of fields under `results`, which maps labels to `(value, units) => text`. */
-function calculator({ title, fields, initial = {}, read = readerOf(fields), results }) {
+function calculator({ title, fields, initial = {}, read, results }) {
   return function Calculator() {
-    const form = useEntryForm({ initial, read });
+    const form = useEntryForm({ initial, fields, read });
     const { value, errors } = useFormResult(form);
     const facts = Object.entries(results).map(([label, text]) => [
       label,
@@ -70,12 +70,10 @@ export const AlcoholTool = calculator({
   },
 });
 
-const readPriming = readerOf(PRIMING_FIELDS);
-
 export function CarbonationTool() {
   const form = useEntryForm({
     initial: { co2Vol: DEFAULT_CO2_VOL, sugarType: "dextrose" },
-    read: readPriming,
+    fields: PRIMING_FIELDS,
   });
   return (
     <Page title="Carbonation">
