@@ -22,9 +22,9 @@ export function ActionButton({ label, icon, mode = "contained", style, ...props 
   );
 }
 
-export function IconAction({ icon, label, color, size, ...props }) {
+export function IconAction({ icon, label, color, size, style, ...props }) {
   return (
-    <Touchable aria-label={label} style={styles.icon} {...props}>
+    <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
       <Icon name={icon} color={color} size={size} />
     </Touchable>
   );

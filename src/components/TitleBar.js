@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, Text, TextInput, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FIELDS } from "../domain/fields";
@@ -6,14 +7,29 @@ import { colors, gutter, layout, TOUCH_TARGET, type } from "../theme";
 import { IconAction } from "./Buttons";
 import { Icon } from "./Icon";
 
-function Bar({ isHome, actions, children }) {
+const BackButton = memo(function BackButton() {
   const navigation = useNavigation();
+  return <IconAction icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />;
+});
+
+/** Built ahead and hidden, since the first key already has the most rows to change. */
+const ClearButton = memo(function ClearButton({ isShown, onChangeQuery }) {
+  return (
+    <IconAction
+      icon="close"
+      size={20}
+      label="Clear search"
+      style={!isShown && styles.hidden}
+      onPress={() => onChangeQuery("")}
+    />
+  );
+});
+
+function Bar({ isHome, actions, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, isHome && styles.home, { marginTop: top }]}>
-      {isHome ? null : (
-        <IconAction icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
-      )}
+      {isHome ? null : <BackButton />}
       {children}
       {actions}
     </View>
@@ -53,15 +69,14 @@ export function SearchBar({ label, query, onChangeQuery, ...bar }) {
         returnKeyType="search"
         style={[type.row, styles.search]}
       />
-      {query ? (
-        <IconAction icon="close" size={20} label="Clear search" onPress={() => onChangeQuery("")} />
-      ) : null}
+      <ClearButton isShown={query !== ""} onChangeQuery={onChangeQuery} />
     </Bar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: 56, paddingHorizontal: 6 },
+  hidden: { display: "none" },
   home: { paddingLeft: gutter.header },
   search: {
     flex: 1,

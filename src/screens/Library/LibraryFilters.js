@@ -1,13 +1,26 @@
 import { memo } from "react";
-import { ActionButton } from "../../components/Buttons";
+import { ActionButton, IconAction } from "../../components/Buttons";
 import { Choice, MultiChoice } from "../../components/Pills";
 import { Sheet } from "../../components/Sheet";
 import { FILTERS, SORTS } from "../../domain/librarySearch";
+import { colors } from "../../theme";
 import { counted } from "../../utils/numbers";
 import { mapValues } from "../../utils/objects";
 
 const SORT_OPTIONS = mapValues(SORTS, (sort) => sort.label);
 const DIRECTIONS = { ascending: "Low to high", descending: "High to low" };
+
+export const FilterButton = memo(function FilterButton({ isOn, onPress }) {
+  return (
+    <IconAction
+      icon="filter-list"
+      size={28}
+      label="Filter and sort"
+      color={isOn ? colors.primary : colors.text}
+      onPress={onPress}
+    />
+  );
+});
 
 export const FilterPills = memo(function FilterPills({ filter, chosen, onChange, inStrip }) {
   return (

@@ -1,25 +1,25 @@
 import { memo } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { BeerGlass } from "../../components/BeerGlass";
 import { ListRow } from "../../components/ListRow";
 import { METHODS } from "../../constants/labels";
 import { dotted } from "../../domain/lineText";
 import { statText } from "../../domain/styleFit";
-import { tones, type } from "../../theme";
+import { colors, tones, type } from "../../theme";
 
 export const LibraryRow = memo(function LibraryRow({ recipe, isAdded, onOpen }) {
   const { name, style, method, stats } = recipe;
+  const figures = `${statText("abv", stats.abv)} ABV\n${statText("ibu", stats.ibu)} IBU`;
   return (
     <ListRow
       thumbnail={<BeerGlass srm={stats.srm} />}
       title={name}
       subtitle={dotted(METHODS[method], style.name)}
       aside={
-        <View style={styles.figures}>
-          <Text style={[type.label, type.figures]}>{statText("abv", stats.abv)}</Text>
-          <Text style={[type.small, type.figures]}>{`${statText("ibu", stats.ibu)} IBU`}</Text>
-          {isAdded ? <Text style={[type.small, styles.added]}>Added</Text> : null}
-        </View>
+        <Text style={[type.small, type.figures, styles.figures]}>
+          {figures}
+          {isAdded ? <Text style={styles.added}>{"\nAdded"}</Text> : null}
+        </Text>
       }
       onPress={() => onOpen(recipe.id)}
     />
@@ -27,6 +27,6 @@ export const LibraryRow = memo(function LibraryRow({ recipe, isAdded, onOpen }) 
 });
 
 const styles = StyleSheet.create({
-  figures: { alignItems: "flex-end" },
+  figures: { textAlign: "right", lineHeight: 16, color: colors.text },
   added: { color: tones.good.text, fontWeight: "bold" },
 });

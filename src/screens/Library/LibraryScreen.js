@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { IconAction } from "../../components/Buttons";
 import { Screen } from "../../components/Page";
 import { ResultList } from "../../components/ResultList";
 import { SearchBar } from "../../components/TitleBar";
@@ -9,10 +8,10 @@ import { FILTERS, libraryTiers, searchLibrary } from "../../domain/librarySearch
 import { dotted } from "../../domain/lineText";
 import { useRecipes } from "../../hooks/useRecipes";
 import { useSpareTime } from "../../hooks/useSpareTime";
-import { colors, gutter, type } from "../../theme";
+import { gutter, type } from "../../theme";
 import { counted } from "../../utils/numbers";
 import { NoMatches } from "../common/NoMatches";
-import { FilterPills, LibraryFilters } from "./LibraryFilters";
+import { FilterButton, FilterPills, LibraryFilters } from "./LibraryFilters";
 import { LibraryRow } from "./LibraryRow";
 
 const chosenLabels = (chosen) =>
@@ -29,6 +28,8 @@ export function LibraryScreen({ navigation, route }) {
   });
   const [isFiltering, setFiltering] = useState(false);
   const change = useCallback((changes) => setSearch((before) => ({ ...before, ...changes })), []);
+  const setQuery = useCallback((query) => change({ query }), [change]);
+  const openFilters = useCallback(() => setFiltering(true), []);
   const matches = useMemo(() => searchLibrary(builtInRecipes(), search), [search]);
   const mine = useRecipes();
   const added = useMemo(() => new Set(mine.map((recipe) => recipe.sourceBuiltInId)), [mine]);
@@ -49,16 +50,8 @@ export function LibraryScreen({ navigation, route }) {
       <SearchBar
         label="Style, name or ingredient"
         query={search.query}
-        onChangeQuery={(query) => change({ query })}
-        actions={
-          <IconAction
-            icon="filter-list"
-            size={28}
-            label="Filter and sort"
-            color={isFiltered ? colors.primary : colors.text}
-            onPress={() => setFiltering(true)}
-          />
-        }
+        onChangeQuery={setQuery}
+        actions={<FilterButton isOn={isFiltered} onPress={openFilters} />}
       />
       <FilterPills inStrip filter="family" chosen={search.chosen} onChange={change} />
       <View aria-live="polite" style={styles.count}>
@@ -78,7 +71,7 @@ export function LibraryScreen({ navigation, route }) {
               onReset={() => change({ chosen: {} })}
             />
           ) : (
-            <NoMatches onReset={() => change({ query: "" })} />
+            <NoMatches onReset={() => setQuery("")} />
           )
         }
       />
