@@ -3,13 +3,16 @@ import {
   advanceStatus,
   deleteRecipeRows,
   insertRecipe,
+  returnToDraft,
+  selectRecipe,
   updatePlan,
   writeSession,
   writeTasting,
 } from "../data/recipeTable";
+import { selectRuns } from "../data/runTable";
 import { deletePhoto } from "../device/photoFiles";
 import { newId } from "../device/system";
-import { nameWithSuffix, unbrewed } from "../domain/recipe";
+import { isWortMeasured, nameWithSuffix, unbrewed } from "../domain/recipe";
 import { replan } from "../domain/timerReplan";
 import { omit } from "../utils/objects";
 import { nowIso } from "./clock";
@@ -51,17 +54,26 @@ export async function saveScaled(scaled) {
   dropDrafts(`${scaled.id}/mashWaterL`);
 }
 
-/** Stores `values` with `write` and, in the same transaction, moves on to any status `reached`. */
+/** Stores `values` with `write` and, in the same transaction, moves on to the status `reached`. */
 const saveStage = (id, write, values, reached) =>
   commitRecipe(id, async (db) => {
     await write(db, id, values);
-    if (reached) await advanceStatus(db, id, reached, nowIso());
+    await advanceStatus(db, id, reached, nowIso());
   });
 
-export function saveSession(id, changes) {
-  // A kit has no timer or pre-boil, so its first sign of being brewed is its measured OG.
-  const isMeasured = (changes.preBoilL ?? changes.preBoilSG ?? changes.measuredOG) != null;
-  return saveStage(id, writeSession, changes, isMeasured && "brewing");
+async function returnToDraftIfUnbrewed(db, id) {
+  const { status, session } = await selectRecipe(db, id);
+  const isTimed = (await selectRuns(db)).some((run) => run.recipeId === id);
+  if (status === "brewing" && !isTimed && !isWortMeasured(session)) await returnToDraft(db, id);
+}
+
+/** `wasDraft` says how the recipe stood before this typing, so that a typo does not start a brew. */
+export function saveSession(id, changes, { wasDraft } = {}) {
+  if (isWortMeasured(changes)) return saveStage(id, writeSession, changes, "brewing");
+  return commitRecipe(id, async (db) => {
+    await writeSession(db, id, changes);
+    if (wasDraft) await returnToDraftIfUnbrewed(db, id);
+  });
 }
 
 export const saveBottling = ({ id, session }, bottling) =>

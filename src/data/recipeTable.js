@@ -84,4 +84,7 @@ export async function advanceStatus(db, id, reached, now) {
   );
 }
 
+export const returnToDraft = (db, id) =>
+  db.runAsync("UPDATE recipes SET status = 'draft', brewedAt = NULL WHERE id = ?", [id]);
+
 export const deleteRecipeRows = (db, id) => deleteRow(db, "recipes", id);

@@ -37,6 +37,10 @@ export const blankRecipe = (method, efficiencyPct) => ({
 /** Status only moves forward. */
 export const laterStatus = (a, b) => (STATUS_ORDER.indexOf(a) > STATUS_ORDER.indexOf(b) ? a : b);
 
+/** A kit has no timer or pre-boil, so its first sign of being brewed is its measured OG. */
+export const isWortMeasured = ({ preBoilL, preBoilSG, measuredOG }) =>
+  (preBoilL ?? preBoilSG ?? measuredOG) != null;
+
 /** The recipe without anything recorded while brewing it. */
 export const unbrewed = (recipe) => ({
   ...pick(recipe, [...PLAN_KEYS, "lines", "mashSteps", "guide", "sourceBuiltInId"]),

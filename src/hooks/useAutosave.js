@@ -7,7 +7,7 @@ import { useTyping } from "./useTyping";
 const draftIn = (drafts, key, units) => (drafts[key]?.units === units ? drafts[key] : undefined);
 
 /** The props of an `EntryField` that stores each valid entry as it is typed, and how to retry. */
-export function useAutosave({ key, field, stored, shown = stored, save }) {
+export function useAutosave({ key, field, stored, shown = stored, save, onFocus }) {
   const typing = useTyping();
   const units = field.quantity && typing.units;
   const draft = useDrafts((drafts) => draftIn(drafts, key, units));
@@ -34,7 +34,10 @@ export function useAutosave({ key, field, stored, shown = stored, save }) {
       entry: draft?.text ?? shown,
       error: draft?.error,
       onChangeText: change,
-      onFocus: () => (storedAtFocus.current = stored),
+      onFocus() {
+        storedAtFocus.current = stored;
+        onFocus?.();
+      },
     },
     failure: draft?.failure,
     retry: () => change(draft.text),

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { saveSession } from "../../context/recipes";
 import { useUnits } from "../../context/settings";
 import { FIELDS } from "../../domain/fields";
@@ -12,10 +13,12 @@ const keyOf = (recipe, name) => `${recipe.id}/${name}`;
 export function SessionField({ recipe, name, inUse, hint }) {
   const stored = recipe.session[name] ?? null;
   const field = FIELDS[name];
-  const save = (value) => saveSession(recipe.id, { [name]: value });
+  const wasDraft = useRef(false);
+  const onFocus = () => (wasDraft.current = recipe.status === "draft");
+  const save = (value) => saveSession(recipe.id, { [name]: value }, { wasDraft: wasDraft.current });
   return (
     <AutosavedField
-      autosave={{ key: keyOf(recipe, name), field, stored, shown: stored ?? inUse, save }}
+      autosave={{ key: keyOf(recipe, name), field, stored, shown: stored ?? inUse, save, onFocus }}
       placeholder={entryText(field, inUse, useUnits())}
       hint={hint}
     />

@@ -2,12 +2,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
   control,
+  field,
   fillIn,
   launch,
   launchWith,
   openFromTab,
+  openTab,
   passTime,
   setAppState,
+  settle,
   tap,
   tapThrough,
   type,
@@ -46,6 +49,45 @@ test("a kit's hop tea is on the Fermenter tab, and its measured OG starts the br
   expect(sqlite.dump().recipes).toMatchObject([
     { status: "brewing", brewedAt: "2025-03-01T10:00:00.000Z" },
   ]);
+});
+
+describe("a measurement typed key by key", () => {
+  async function typeKeys(...texts) {
+    fireEvent(field("Measured gravity"), "focus");
+    for (const text of texts) {
+      fireEvent.changeText(field("Measured gravity"), text);
+      await settle();
+    }
+  }
+  const stored = () => sqlite.dump().recipes[0];
+
+  test.each([
+    ["refused", ["1", "1.", "1.5"]],
+    ["rubbed out", ["1", "1.", "1.5", "1.", "1", ""]],
+  ])("and %s leaves a draft a draft", async (_, texts) => {
+    await openPhase("Pre-boil");
+    await typeKeys(...texts);
+    expect(stored()).toMatchObject({ status: "draft", brewedAt: null });
+  });
+
+  test("and corrected starts the brew, which clearing it later does not undo", async () => {
+    await openPhase("Pre-boil");
+    await typeKeys("1", "1.", "1.5", "1.", "1.0", "1.05");
+    expect(stored().status).toBe("brewing");
+    await typeKeys("");
+    expect(stored().status).toBe("brewing");
+  });
+
+  test("and refused does not undo a timer's start", async () => {
+    await openPhase("Pre-boil");
+    await typeKeys("1");
+    await openTab("Boil");
+    await tap("Start boil");
+    await openTab("Pre-boil");
+    fireEvent.changeText(field("Measured gravity"), "1.5");
+    await settle();
+    expect(stored().status).toBe("brewing");
+  });
 });
 
 test("a recipe's own process is at hand on brew day and while it ferments", async () => {
