@@ -1,6 +1,7 @@
-import { advanceStatus, selectRecipe } from "../data/recipeTable";
+import { advanceStatus, selectRecipe, writeSession } from "../data/recipeTable";
 import { deleteRunRow, writeRun } from "../data/runTable";
 import { newId } from "../device/system";
+import { FINISHED_AT } from "../domain/recipe";
 import { freeCues, RECIPE_CUES } from "../domain/timerPlan";
 import { setWaitBetweenSteps, startRun } from "../domain/timerRun";
 import { nowIso } from "./clock";
@@ -34,6 +35,15 @@ export const changeRuns = (isChosen, change) => async (db, runs, now) => {
 export const changeTimer = (id, change) => commitRuns(changeRuns((run) => run.id === id, change));
 
 export const stopTimer = (id) => commitRuns((db) => deleteRunRow(db, id));
+
+/** Removes a finished timer. Its recipe remembers that the stage is over. */
+export function clearTimer({ id, recipeId, kind }) {
+  if (!recipeId) return stopTimer(id);
+  return commitRecipeAndRuns(recipeId, async (db) => {
+    await deleteRunRow(db, id);
+    await writeSession(db, recipeId, { [FINISHED_AT[kind]]: nowIso() });
+  });
+}
 
 export async function chooseWaitBetweenSteps(isOn) {
   const changeMashes = changeRuns(

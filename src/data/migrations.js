@@ -135,4 +135,8 @@ export const MIGRATIONS = [
     UNIQUE (recipeId, kind)
   );
   `,
+  `
+  ALTER TABLE brewSessions ADD COLUMN mashedAt TEXT;
+  ALTER TABLE brewSessions ADD COLUMN boiledAt TEXT;
+  `,
 ];

@@ -64,12 +64,17 @@ export function firstPhase({ method, mashSteps }) {
   return method === "kit" ? "fermenter" : "boil";
 }
 
+/** Where the session records that a timer ran to its end, once that timer is cleared. */
+export const FINISHED_AT = { mash: "mashedAt", boil: "boiledAt" };
+
 function brewDayPhase(recipe, timer) {
   const { measuredOG, wortL, waterAddedL, preBoilSG } = recipe.session;
+  const isOver = (kind) => timer?.kind === kind || recipe.session[FINISHED_AT[kind]] != null;
   if (timer && !timer.isFinished) return timer.kind;
   if ((measuredOG ?? wortL ?? waterAddedL) != null) return "fermentation";
-  if (preBoilSG != null && timer?.kind !== "boil") return "boil";
-  return timer ? phaseAfter(recipe, timer.kind) : firstPhase(recipe);
+  if (isOver("boil")) return phaseAfter(recipe, "boil");
+  if (preBoilSG != null) return "boil";
+  return isOver("mash") ? phaseAfter(recipe, "mash") : firstPhase(recipe);
 }
 
 /**

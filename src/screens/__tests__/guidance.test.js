@@ -144,6 +144,24 @@ test("the Overview leads to a running timer, and on from a finished one", async 
   expect(nextStep()).toHaveTextContent("Next: Fermenter");
 });
 
+test.each([
+  ["Mash", "Filter"],
+  ["Boil", "Fermenter"],
+])("clearing a finished %s timer still leads on to %s", async (phase, next) => {
+  await openPhase(phase);
+  await tap(`Start ${phase.toLowerCase()}`);
+  await leaveFor(3);
+  await tapThrough("Clear timer", "Back");
+  expect(sqlite.dump().timerRuns).toEqual([]);
+  expect(nextStep()).toHaveTextContent(`Next: ${next}`);
+});
+
+test("a boil that was stopped early is still to do", async () => {
+  await openPhase("Boil", { method: "extract", mashSteps: [] });
+  await tapThrough("Start boil", "Stop", "Stop timer", "Back");
+  expect(nextStep()).toHaveTextContent("Next: Boil");
+});
+
 test("a timer that finished yesterday neither alerts nor stays above the home tabs", async () => {
   scheduler.grantsWhenAsked = false;
   await openPhase("Mash");

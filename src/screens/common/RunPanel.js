@@ -3,7 +3,7 @@ import { ActionButton } from "../../components/Buttons";
 import { Notice } from "../../components/Notices";
 import { confirm } from "../../context/messages";
 import { useUnits } from "../../context/settings";
-import { changeTimer, stopTimer } from "../../context/timers";
+import { changeTimer, clearTimer, stopTimer } from "../../context/timers";
 import {
   addMinute,
   elapsedSec,
@@ -81,13 +81,14 @@ export function RunPanel({ run }) {
   const task = useTask("The timer could not be changed.");
   const apply = (change) => () => task.run(() => changeTimer(run.id, change));
   const stop = () => task.run(() => stopTimer(run.id));
+  const clear = () => task.run(() => clearTimer(run));
   const confirmed = (question, act) => async () => (await confirm(question)) && act();
   const isOver = state === "finished";
   const toggle = {
     running: { label: "Pause", icon: "pause", onPress: apply(pause) },
     paused: { label: "Resume", icon: "play-arrow", onPress: apply(resume) },
     waiting: { label: "Continue", icon: "play-arrow", onPress: apply(resume) },
-    finished: { label: "Clear timer", icon: "check", onPress: stop },
+    finished: { label: "Clear timer", icon: "check", onPress: clear },
   }[state];
 
   return (
