@@ -14,17 +14,17 @@ export async function sendRecord({ recipe, journal, units }) {
   const photos = new Map(located.filter(([, uri]) => uri));
   const missing = names.length - photos.size;
   if (missing > 0) notify(`${counted(missing, "missing photo")} left out.`);
+  const attached = sections.map((section) => ({
+    ...section,
+    photoNames: section.photoNames.filter((name) => photos.has(name)),
+  }));
 
   if (await canMail()) {
     const attachments = [...photos.values()];
-    const attached = sections.map((section) => ({
-      ...section,
-      photoNames: section.photoNames.filter((name) => photos.has(name)),
-    }));
     await composeMail({ subject: recipe.name, body: reportText(attached), attachments });
   } else {
     const photoData = new Map();
     for (const name of photos.keys()) photoData.set(name, await photoDataUri(name));
-    await sharePage({ title: recipe.name, html: reportHtml(sections, photoData) });
+    await sharePage({ title: recipe.name, html: reportHtml(attached, photoData) });
   }
 }

@@ -74,14 +74,14 @@ export function reportText(sections) {
     .join("\n\n");
 }
 
-/** `photoData` maps a photo's name to its data: URI. Photos missing from it are left out. */
+/** `photoData` maps each photo's name to its data: URI. */
 export function reportHtml(sections, photoData) {
   const sectionHtml = ({ title, lines, photoNames }) => [
     `<h2>${escapeHtml(title)}</h2>`,
     ...lines.map((line) => `<p>${escapeHtml(line)}</p>`),
-    ...photoNames
-      .filter((name) => photoData.has(name))
-      .map((name) => `<img alt="${escapeHtml(title)}" src="${escapeHtml(photoData.get(name))}">`),
+    ...photoNames.map(
+      (name) => `<img alt="${escapeHtml(title)}" src="${escapeHtml(photoData.get(name))}">`,
+    ),
   ];
   return [
     '<!doctype html><html lang="en"><meta charset="utf-8">',
