@@ -1,5 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import { control, launch, launchWith, openFromTab, tap, tapThrough, type } from "../../../test/app";
+import {
+  control,
+  launch,
+  launchWith,
+  openFromTab,
+  setAppState,
+  tap,
+  tapThrough,
+  type,
+} from "../../../test/app";
 import { saveThroughFailures, submitThroughFailures } from "../../../test/failingWrites";
 import { baseRecipe } from "../../../test/recipes";
 import { disk } from "../../../test/standIns/fileSystem";
@@ -52,6 +61,18 @@ describe("whichever statement fails, nothing is half saved by", () => {
     await saveThroughFailures(() => tapThrough(...taps), { error: /could not be changed/ });
     expect(sqlite.dump()).toMatchObject({ timerRuns });
     expect(scheduler.pending).toHaveLength(alertCount);
+  });
+
+  test("clearing a finished timer", async () => {
+    await open("Boil");
+    await tap("Start boil");
+    jest.setSystemTime(new Date("2025-03-01T12:00:00Z"));
+    await setAppState("active");
+    await saveThroughFailures(() => tap("Clear timer"), { error: /could not be changed/ });
+    expect(sqlite.dump()).toMatchObject({
+      timerRuns: [],
+      brewSessions: [{ boiledAt: "2025-03-01T12:00:00.000Z" }],
+    });
   });
 
   test.each([
