@@ -152,6 +152,35 @@ describe("journeys", { concurrency: 3 }, () => {
     assert.deepEqual(await row.boundingBox(), place);
   });
 
+  journey(
+    "results fill the screen at the top, when scrolled and after a new search",
+    async (phone) => {
+      const { page, tap, type } = phone;
+      const untilFilled = () =>
+        page.waitForFunction(() =>
+          [150, 490, 840].every((y) =>
+            globalThis.document
+              .elementFromPoint(200, y)
+              .closest("[role=button]")
+              ?.textContent.includes("IBU"),
+          ),
+        );
+      await tap("Browse built-in recipes");
+      await untilFilled();
+      const firstRow = page.getByText("Pacific Glare");
+      const place = await firstRow.boundingBox();
+      await firstRow.hover();
+      await page.mouse.wheel(0, 4000);
+      await firstRow.waitFor({ state: "detached" });
+      await untilFilled();
+      await type(SEARCH, "ale");
+      await untilFilled();
+      await tap("Clear search");
+      await untilFilled();
+      assert.deepEqual(await firstRow.boundingBox(), place);
+    },
+  );
+
   journey("a swipe asks to delete a recipe, without opening it", async (phone) => {
     const { page, tap, see, control } = phone;
     await copyBuiltIn(phone, "Pacific Glare");

@@ -36,17 +36,34 @@ const WORDS = {
 
 const renderRow = ({ item }) => <RecipeRow recipe={item} />;
 
+/** Holds the query, so that a keystroke leaves `header` and the rest of the screen alone. */
+function SearchableRecipes({ recipes, label, header }) {
+  const [query, setQuery] = useState("");
+  const matches = useRecipeSearch(recipes, query);
+  return (
+    <>
+      <SearchBar isHome label={label} query={query} onChangeQuery={setQuery} />
+      {header}
+      <ResultList
+        search={query}
+        data={matches}
+        renderItem={renderRow}
+        empty={<NoMatches onReset={() => setQuery("")} />}
+        contentContainerStyle={layout.aboveAddButton}
+      />
+    </>
+  );
+}
+
 /** The Recipes tab, and the Kit tab, which is the same list for one method. */
 export function RecipesScreen({ navigation, route }) {
   const words = WORDS[route.name];
   const method = route.name === "Kit" ? "kit" : undefined;
-  const [query, setQuery] = useState("");
   const all = useRecipes();
   const recipes = useMemo(
     () => all.filter((recipe) => !method || recipe.method === method),
     [all, method],
   );
-  const matches = useRecipeSearch(recipes, query);
   const create = () => navigation.navigate("Editor", { method });
   const browse = () => navigation.navigate("Library", { method });
 
@@ -67,22 +84,18 @@ export function RecipesScreen({ navigation, route }) {
           </ScrollView>
         </>
       ) : (
-        <>
-          <SearchBar isHome label={words.search} query={query} onChangeQuery={setQuery} />
-          <MenuRow
-            icon="menu-book"
-            title={words.browse}
-            subtitle={words.browseHint}
-            onPress={browse}
-          />
-          <ResultList
-            search={query}
-            data={matches}
-            renderItem={renderRow}
-            empty={<NoMatches onReset={() => setQuery("")} />}
-            contentContainerStyle={layout.aboveAddButton}
-          />
-        </>
+        <SearchableRecipes
+          recipes={recipes}
+          label={words.search}
+          header={
+            <MenuRow
+              icon="menu-book"
+              title={words.browse}
+              subtitle={words.browseHint}
+              onPress={browse}
+            />
+          }
+        />
       )}
       <AddButton label={words.add} onPress={create} />
     </Screen>

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
 import { BeerGlass } from "../../components/BeerGlass";
 import { ListRow } from "../../components/ListRow";
 import { EmptyState } from "../../components/Notices";
@@ -14,8 +15,22 @@ import { useRecipes } from "../../hooks/useRecipes";
 import { useRecipeSearch } from "../../hooks/useRecipeSearch";
 import { NoMatches } from "../common/NoMatches";
 
-export function ScaleTool({ navigation }) {
+const ScaleRow = memo(function ScaleRow({ recipe }) {
+  const navigation = useNavigation();
   const units = useUnits();
+  return (
+    <ListRow
+      thumbnail={<BeerGlass srm={batchFigures(recipe).srm} />}
+      title={recipe.name}
+      subtitle={dotted(quantityText(recipe.batchL, "volume", units), STATUSES[recipe.status])}
+      onPress={() => navigation.navigate("Scale", { recipeId: recipe.id })}
+    />
+  );
+});
+
+const renderRow = ({ item }) => <ScaleRow recipe={item} />;
+
+export function ScaleTool() {
   const [query, setQuery] = useState("");
   const recipes = useRecipes();
   const matches = useRecipeSearch(recipes, query);
@@ -32,14 +47,7 @@ export function ScaleTool({ navigation }) {
             <EmptyState title="No recipes to scale" text="Add one on the Recipes tab first." />
           )
         }
-        renderItem={({ item: recipe }) => (
-          <ListRow
-            thumbnail={<BeerGlass srm={batchFigures(recipe).srm} />}
-            title={recipe.name}
-            subtitle={dotted(quantityText(recipe.batchL, "volume", units), STATUSES[recipe.status])}
-            onPress={() => navigation.navigate("Scale", { recipeId: recipe.id })}
-          />
-        )}
+        renderItem={renderRow}
       />
     </Screen>
   );

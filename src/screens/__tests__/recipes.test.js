@@ -64,6 +64,16 @@ test("a duplicate is listed, and search finds it", async () => {
   expect(screen.queryByText("Base")).toBeNull();
 });
 
+test("Clear search is offered only while there is something to clear", async () => {
+  await launchWith(baseRecipe());
+  const clearButton = () => screen.queryByRole("button", { name: "Clear search" });
+  expect(clearButton()).toBeNull();
+  await type("Search my recipes", "stout");
+  await tap("Clear search");
+  expect(screen.getByText("Base")).toBeOnTheScreen();
+  expect(clearButton()).toBeNull();
+});
+
 test("starting and opening the Archive take as many queries for 30 recipes as for one", async () => {
   async function queriesToStart() {
     const before = sqlite.statements.length;
