@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { AndroidConfig } from "expo/config-plugins.js";
 
 let project;
 
@@ -66,7 +67,8 @@ test.each([
 });
 
 test("the theme stays light in dark mode", () => {
+  const { name } = AndroidConfig.Styles.getAppThemeGroup();
   expect(source("main/res/values/styles.xml")).toContain(
-    '<style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">',
+    `<style name="${name}" parent="Theme.AppCompat.Light.NoActionBar">`,
   );
 });
