@@ -10,11 +10,16 @@ export async function goToPhase(phase) {
   await tap(`Open ${phase}`);
 }
 
+/** Launches with Base, as `changes` leave it, and opens one of its phases. */
+export async function openBase(phase, changes) {
+  await launchWith(baseRecipe(changes));
+  await goToPhase(phase);
+}
+
 /** Launches with Base, hopped at 15 minutes and mashed for 3, and opens one of its tabs. */
 export async function openPhase(phase, changes) {
   const lines = [malt(), hop({ timeMin: 15 }), yeast()];
-  await launchWith(baseRecipe({ lines, mashSteps: [{ tempC: 66, minutes: 3 }], ...changes }));
-  await goToPhase(phase);
+  await openBase(phase, { lines, mashSteps: [{ tempC: 66, minutes: 3 }], ...changes });
 }
 
 export async function goHome() {

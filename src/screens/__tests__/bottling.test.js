@@ -1,19 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { figure, fillIn, launchWith, tap, tapThrough, type } from "../../../test/app";
-import { baseRecipe, malt } from "../../../test/recipes";
+import { figure, fillIn, tap, tapThrough, type } from "../../../test/app";
+import { openBase } from "../../../test/brewDay";
+import { malt } from "../../../test/recipes";
 import { sqlite } from "../../../test/standIns/sqlite";
 
 const WARMEST = "Highest temperature since fermentation ended (°C)";
 
 const status = () => sqlite.dump().recipes[0].status;
 
-async function open(phase, changes) {
-  await launchWith(baseRecipe(changes));
-  await tapThrough("Base", `Open ${phase}`);
-}
-
 test("a gravity more than 3 points above the target of 1.013 warns of bursting bottles", async () => {
-  await open("Bottling");
+  await openBase("Bottling");
   await type("Final gravity", "1.016");
   expect(screen.queryByText(/bottles may burst/)).toBeNull();
   await type("Final gravity", "1.017");
@@ -21,7 +17,7 @@ test("a gravity more than 3 points above the target of 1.013 warns of bursting b
 });
 
 test("more than 3 volumes warns, and still gives the sugar", async () => {
-  await open("Bottling");
+  await openBase("Bottling");
   await fillIn({ [WARMEST]: "20", "Target CO₂ (vol)": "3" });
   expect(screen.queryByText(/^Ordinary bottles/)).toBeNull();
   await type("Target CO₂ (vol)", "3.1");
@@ -30,7 +26,7 @@ test("more than 3 volumes warns, and still gives the sugar", async () => {
 });
 
 test("a final gravity above the original cannot be saved", async () => {
-  await open("Bottling");
+  await openBase("Bottling");
   await fillIn({ "Final gravity": "1.053", [WARMEST]: "20" });
   await tap("Save");
   expect(screen.getByText("This cannot be above the original gravity, 1.052.")).toBeOnTheScreen();
@@ -38,7 +34,7 @@ test("a final gravity above the original cannot be saved", async () => {
 });
 
 test("a tasting needs all five criteria", async () => {
-  await open("Tasting");
+  await openBase("Tasting");
   await tap("Aroma, 4 stars", "radio");
   await tap("Save");
   expect(screen.getAllByText("Choose 1 to 5 stars.")).toHaveLength(4);
@@ -46,7 +42,7 @@ test("a tasting needs all five criteria", async () => {
 });
 
 test("a kit's next step asks about an unsaved bottling, and says what saving does", async () => {
-  await open("Bottling", { method: "kit" });
+  await openBase("Bottling", { method: "kit" });
   await fillIn({ "Final gravity": "1.012", [WARMEST]: "20" });
   await tap("Step 6, Tasting");
   expect(screen.getByText(/Saving marks the beer as bottled\.$/)).toBeOnTheScreen();
@@ -56,7 +52,7 @@ test("a kit's next step asks about an unsaved bottling, and says what saving doe
 });
 
 test("a kit's next step asks about an unsaved reading", async () => {
-  await open("Fermentation", { method: "kit" });
+  await openBase("Fermentation", { method: "kit" });
   await tap("Add reading");
   await fillIn({ Gravity: "1.012", "Temperature (°C)": "19" });
   await tapThrough("Step 5, Bottling", "Save");
@@ -65,7 +61,7 @@ test("a kit's next step asks about an unsaved reading", async () => {
 });
 
 test("without yeast there is no target, and no reading reaches it", async () => {
-  await open("Fermentation", { lines: [malt()] });
+  await openBase("Fermentation", { lines: [malt()] });
   await tap("Add reading");
   await fillIn({ Gravity: "1.000", "Temperature (°C)": "19" });
   await tap("Save");

@@ -9,16 +9,12 @@ import {
   tapThrough,
   type,
 } from "../../../test/app";
+import { openBase } from "../../../test/brewDay";
 import { saveThroughFailures, submitThroughFailures } from "../../../test/failingWrites";
 import { baseRecipe } from "../../../test/recipes";
 import { disk } from "../../../test/standIns/fileSystem";
 import { scheduler } from "../../../test/standIns/notifications";
 import { sqlite } from "../../../test/standIns/sqlite";
-
-async function open(phase) {
-  await launchWith(baseRecipe());
-  await tapThrough("Base", `Open ${phase}`);
-}
 
 /** Types once, and from then on uses the button that the failure offers. */
 function autosaveThroughFailures(label, text) {
@@ -33,7 +29,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
     ["Mash", "Start mash"],
     ["Boil", "Start boil"],
   ])("starting the %s", async (phase, button) => {
-    await open(phase);
+    await openBase(phase);
     await saveThroughFailures(() => tap(button), { error: /could not be started/ });
     expect(sqlite.dump().recipes).toMatchObject([{ status: "brewing" }]);
     expect(minutesToLastAlert()).toBe(60);
@@ -56,7 +52,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
     ["lengthening", ["Pause"], ["+1 min"], [{ remainingSec: 3660 }], 0],
     ["stopping", [], ["Stop", "Stop timer"], [], 0],
   ])("%s a timer", async (_, earlier, taps, timerRuns, alertCount) => {
-    await open("Boil");
+    await openBase("Boil");
     await tapThrough("Start boil", ...earlier);
     await saveThroughFailures(() => tapThrough(...taps), { error: /could not be changed/ });
     expect(sqlite.dump()).toMatchObject({ timerRuns });
@@ -64,7 +60,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
   });
 
   test("clearing a finished timer", async () => {
-    await open("Boil");
+    await openBase("Boil");
     await tap("Start boil");
     jest.setSystemTime(new Date("2025-03-01T12:00:00Z"));
     await setAppState("active");
@@ -85,25 +81,25 @@ describe("whichever statement fails, nothing is half saved by", () => {
     ["Fermenter", "Water added (L)", "2", { waterAddedL: 2 }, "draft"],
     ["Fermenter", "Measured OG", "1.051", { measuredOG: 1.051 }, "brewing"],
   ])("%s: %s", async (phase, label, text, session, status) => {
-    await open(phase);
+    await openBase(phase);
     await autosaveThroughFailures(label, text);
     expect(sqlite.dump()).toMatchObject({ brewSessions: [session], recipes: [{ status }] });
   });
 
   test("the fermentation type", async () => {
-    await open("Pitching");
+    await openBase("Pitching");
     await saveThroughFailures(() => tap("Lager", "radio"), { error: /could not be saved/ });
     expect(sqlite.dump().brewSessions).toMatchObject([{ fermentationType: "lager" }]);
   });
 
   test("a note", async () => {
-    await open("Mash");
+    await openBase("Mash");
     await autosaveThroughFailures("Notes, Mash", "Stuck sparge");
     expect(sqlite.dump().phaseNotes).toMatchObject([{ phase: "mash", text: "Stuck sparge" }]);
   });
 
   test("adding and removing a photo", async () => {
-    await open("Mash");
+    await openBase("Mash");
     await saveThroughFailures(() => tap("Camera"), { error: /could not be added/ });
     expect(disk.photos()).toHaveLength(1);
 
@@ -115,7 +111,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
   });
 
   test("adding, correcting and deleting a reading", async () => {
-    await open("Fermentation");
+    await openBase("Fermentation");
     await tap("Add reading");
     await submitThroughFailures({ Gravity: "1,030", "Temperature (°C)": "19" });
     expect(sqlite.dump()).toMatchObject({
@@ -133,7 +129,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
   });
 
   test("bottling", async () => {
-    await open("Bottling");
+    await openBase("Bottling");
     await submitThroughFailures({
       "Final gravity": "1.011",
       "Highest temperature since fermentation ended (°C)": "21",
@@ -147,7 +143,7 @@ describe("whichever statement fails, nothing is half saved by", () => {
   });
 
   test("tasting", async () => {
-    await open("Tasting");
+    await openBase("Tasting");
     for (const criterion of ["Appearance", "Aroma", "Flavour", "Mouthfeel", "Overall"]) {
       await tap(`${criterion}, 4 stars`, "radio");
     }
