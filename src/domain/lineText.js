@@ -1,7 +1,7 @@
 import { FERMENTATION_TYPES, USES, YEAST_KINDS } from "../constants/labels.js";
 import { counted, roundTo } from "../utils/numbers.js";
 import { minutesBoiled, WHIRLPOOL_TEMP_C } from "./bitterness.js";
-import { gristPctPerLine, inOrderOfUse, isInSection, SECTIONS } from "./lines.js";
+import { gristPctPerLine, inOrderOfUse, isHopStand, isInSection, SECTIONS } from "./lines.js";
 import { ibuPerLine } from "./recipeStats.js";
 import { cansOf } from "./scaling.js";
 import { statText } from "./styleFit.js";
@@ -30,7 +30,7 @@ function timingText(line, { boilMin }, units) {
     return `Boil ${minutesBoiled(line, boilMin)} min${line.timeMin > boilMin ? " (the whole boil)" : ""}`;
   }
   if (line.use === "whirlpool") {
-    return `Whirlpool ${line.timeMin} min${line.type === "hop" ? ` ${hopStandText(units)}` : ""}`;
+    return `Whirlpool ${line.timeMin} min${isHopStand(line) ? ` ${hopStandText(units)}` : ""}`;
   }
   if (line.use !== "dryHop")
     return line.type !== "grain" && line.type !== "yeast" && USES[line.use];
@@ -92,8 +92,7 @@ export function lineRemark({ use, type, timeMin }, boilMin) {
   if (use === "boil" && timeMin > boilMin) {
     return `Longer than the boil, so it counts as the whole ${boilMin} min.`;
   }
-  const isHopStand = use === "whirlpool" && type === "hop";
-  if (!isHopStand) return "";
+  if (!isHopStand({ use, type })) return "";
   const inFahrenheit = quantityText(WHIRLPOOL_TEMP_C, "temperature", "us");
   return `A stand ${hopStandText("metric")} (${inFahrenheit}): a quarter of a boil's bitterness.`;
 }

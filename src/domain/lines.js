@@ -17,6 +17,10 @@ export const INGREDIENT_FIGURES = [
   "canKg",
 ];
 
+export const isDryHop = ({ use }) => use === "dryHop";
+
+export const isHopStand = ({ use, type }) => use === "whirlpool" && type === "hop";
+
 export const SECTIONS = {
   fermentables: { title: "Fermentables", types: ["grain", "extract", "sugar"] },
   hops: { title: "Hops", types: ["hop"] },

@@ -1,5 +1,6 @@
 import { PHASES } from "../constants/labels.js";
 import { counted } from "../utils/numbers.js";
+import { isHopStand } from "./lines.js";
 import { hopStandText } from "./lineText.js";
 import { alertsOf, lengthSec, WARNING_SEC } from "./timerPlan.js";
 import { quantityText, weightText } from "./units.js";
@@ -19,11 +20,9 @@ const PHRASES = {
 
 const areAdditions = (cues) => cues.every((cue) => cue.action === "boil");
 
-const isHopStand = (cue) => cue.action === "whirlpool" && cue.type === "hop";
-
 function phrases(cues, units) {
   const texts = cues.map((cue) => PHRASES[cue.action](cue, units));
-  const firstHop = cues.findIndex(isHopStand);
+  const firstHop = cues.findIndex(({ action, type }) => isHopStand({ use: action, type }));
   if (firstHop >= 0) texts[firstHop] = `${hopStandText(units)}, ${texts[firstHop]}`;
   return texts.join("; ");
 }

@@ -8,6 +8,7 @@ import { Touchable } from "../../components/Touchable";
 import { useUnits } from "../../context/settings";
 import { batchFigures } from "../../domain/batch";
 import { isTargetReached } from "../../domain/fermentation";
+import { isDryHop } from "../../domain/lines";
 import { statText } from "../../domain/styleFit";
 import { quantityText } from "../../domain/units";
 import { useOpenPhase } from "../../hooks/useOpenPhase";
@@ -51,8 +52,6 @@ function ReadingList({ readings, units, onOpen }) {
     </View>
   );
 }
-
-const isDryHop = ({ use }) => use === "dryHop";
 
 const stepsLeftText = ({ lines, guide }) =>
   (lines.some(isDryHop) ? " Finish the dry hops too." : "") +

@@ -2,7 +2,7 @@ import { BelowTheFold, Page } from "../../components/Page";
 import { phaseRoute } from "../../constants/routes";
 import { addRecipe, savePlan } from "../../context/recipes";
 import { useSettings } from "../../context/settings";
-import { isInSection, SECTIONS } from "../../domain/lines";
+import { isDryHop, isInSection, SECTIONS } from "../../domain/lines";
 import { blankRecipe, firstPhase } from "../../domain/recipe";
 import { readRecipeEntries, recipeEntries } from "../../domain/recipeForm";
 import { useEntries, useEntryForm } from "../../hooks/useEntryForm";
@@ -50,7 +50,7 @@ function WholeRecipe({ form, onSelectStep }) {
 function DryHops({ form }) {
   const opened = form.api.options.defaultValues.lines;
   // A line stays in view if its use is changed here, and so does anything added here.
-  const isShown = ({ id }) => !opened[id] || opened[id].use === "dryHop";
+  const isShown = ({ id }) => !opened[id] || isDryHop(opened[id]);
   return (
     <LineSection
       form={form}

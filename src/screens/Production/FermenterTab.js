@@ -1,6 +1,7 @@
 import { ActionButton } from "../../components/Buttons";
 import { Results } from "../../components/Facts";
 import { batchFigures, fermenterVolumes } from "../../domain/batch";
+import { isDryHop } from "../../domain/lines";
 import { statText } from "../../domain/styleFit";
 import { LinesInUse } from "../common/LinesInUse";
 import { SessionField, useResultText } from "./SessionField";
@@ -9,7 +10,7 @@ export function FermenterTab({ recipe, onEdit }) {
   const { wortL, waterAddedL } = fermenterVolumes(recipe);
   const { litres, dilutedOg, ibu } = batchFigures(recipe);
   const show = useResultText(recipe, ["wortL", "waterAddedL"]);
-  const hasDryHops = recipe.lines.some((line) => line.use === "dryHop");
+  const hasDryHops = recipe.lines.some(isDryHop);
   return (
     <>
       {recipe.boilMin === 0 && (
@@ -43,7 +44,7 @@ export function FermenterTab({ recipe, onEdit }) {
         name="measuredOG"
         hint="Optional. Taken with everything mixed in, it replaces the diluted OG."
       />
-      <LinesInUse recipe={recipe} title="Dry hops" isShown={({ use }) => use === "dryHop"} />
+      <LinesInUse recipe={recipe} title="Dry hops" isShown={isDryHop} />
       <ActionButton
         mode="outlined"
         icon="eco"
